@@ -1,0 +1,4 @@
+/** @type {import("expo/config-plugins").ConfigPlugin} */
+module.exports = function withReminders(config) {
+  return config;
+};
