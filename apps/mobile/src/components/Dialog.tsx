@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+
+import { createThemedStyles, radii, shadows, spacing } from "@/theme";
+
+type DialogProps = {
+  /** The accessibility label. */
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+};
+
+/** A centered modal panel, shown for as long as it is mounted. */
+export function Dialog({ label, onDismiss, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={label}
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+      statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      transparent
+    >
+      <View onAccessibilityEscape={onDismiss} style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+          tabIndex={-1}
+        />
+        <View aria-label={label} aria-modal role="alertdialog" style={styles.panel}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: "100%",
+    maxWidth: 352,
+    maxHeight: "85%",
+    overflow: "hidden",
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: spacing.sm, padding: spacing.lg },
+}));

@@ -1,0 +1,191 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles, radii, shadows, sizes, spacing, useIsTablet } from "@/theme";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+import { useSheetMotion } from "./use-sheet-motion";
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** Called after the user has dismissed the sheet and it has animated out. */
+  onClose: () => void;
+  /** Shows a back button, for a second step inside one sheet. */
+  onBack?: () => void;
+  /**
+   * True fits the sheet to `children`, pads them and scrolls them when needed. False makes the
+   * sheet full height and leaves padding and scrolling to a list in `children`.
+   */
+  isScrollable?: boolean;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A bottom sheet on phones and a centered dialog on tablets. It fills a transparent modal route. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  onBack,
+  isScrollable = true,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const { scrimStyle, panelStyle, measurePanel, createDragGesture, dismissSheet } = useSheetMotion(
+    isTablet,
+    onClose,
+  );
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+
+  return (
+    <View
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={dismissSheet}
+      role="dialog"
+      style={styles.fill}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[
+            isTablet ? styles.dialogArea : styles.sheetArea,
+            { paddingTop: insets.top + spacing.xxl },
+          ]}
+        >
+          <Pressable
+            accessible={false}
+            aria-hidden
+            onPress={dismissSheet}
+            style={StyleSheet.absoluteFill}
+            tabIndex={-1}
+            testID="sheet-backdrop"
+          />
+          <Animated.View
+            onLayout={measurePanel}
+            style={[
+              styles.panel,
+              isTablet ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }],
+              !isScrollable && styles.fill,
+              panelStyle,
+            ]}
+          >
+            <GestureDetector gesture={createDragGesture()}>
+              <View collapsable={false} testID="sheet-header">
+                {!isTablet && <View style={styles.dragHandle} />}
+                <View style={styles.header}>
+                  {onBack && (
+                    <IconButton
+                      icon="chevron-back"
+                      label="Back"
+                      onPress={onBack}
+                      size={24}
+                      style={styles.backButton}
+                    />
+                  )}
+                  <View style={styles.fill}>
+                    <Text role="heading" variant="sheetTitle">
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text color="textSecondary" numberOfLines={1} variant="metadata">
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </View>
+                  <IconButton icon="close" label="Close" onPress={dismissSheet} tone="neutral" />
+                </View>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              >
+                <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
+                  <View collapsable={false} style={styles.content}>
+                    {children}
+                  </View>
+                </GestureDetector>
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? (
+              <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
+            ) : null}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  sheetArea: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  dialogArea: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: spacing.xxl,
+  },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    overflow: "hidden",
+    backgroundColor: colors.surfaceRaised,
+  },
+  sheet: {
+    maxWidth: sizes.columnWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  dialog: {
+    maxWidth: 460,
+    maxHeight: 780,
+    paddingTop: spacing.sm,
+    borderRadius: radii.sheet,
+    boxShadow: shadows.floating,
+  },
+  dragHandle: {
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+    opacity: 0.35,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingStart: sizes.listMargin,
+    paddingEnd: 14,
+    paddingVertical: spacing.sm,
+  },
+  backButton: { marginStart: -14, marginEnd: -spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: sizes.cardMargin, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.cardMargin, paddingBottom: spacing.lg },
+  dividedFooter: {
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.separator,
+    borderTopColor: colors.separator,
+  },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/theme";
+
+import { Screen, type ScreenProps } from "./Screen";
+import { screenStyles } from "./screen-styles";
+import { Text } from "./Text";
+
+type TabScreenProps = ScreenProps & {
+  title: string;
+  /** True scrolls `children` as a stack of cards. Pass false when they include their own list. */
+  isScrollable?: boolean;
+};
+
+export function TabScreen({
+  title,
+  backgroundColor,
+  isScrollable = true,
+  children,
+}: TabScreenProps): ReactElement {
+  return (
+    <Screen backgroundColor={backgroundColor}>
+      <Text role="heading" style={[screenStyles.column, styles.title]} variant="screenTitle">
+        {title}
+      </Text>
+      {isScrollable ? (
+        <ScrollView contentContainerStyle={[screenStyles.column, screenStyles.cardStack]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[screenStyles.column, screenStyles.fill]}>{children}</View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: sizes.listMargin, paddingTop: spacing.lg, paddingBottom: spacing.md },
+});

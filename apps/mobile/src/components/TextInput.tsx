@@ -1,0 +1,49 @@
+import type { ReactElement, Ref } from "react";
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from "react-native";
+
+import { type ColorName, getMaxFontScale, type TextVariant, typography, useTheme } from "@/theme";
+
+export type TextInputHandle = NativeTextInput;
+
+export type TextInputProps = NativeTextInputProps & {
+  ref?: Ref<TextInputHandle>;
+  variant?: TextVariant;
+  color?: ColorName;
+};
+
+/** A frameless input in the app's type and colors. Forms use `TextField`. */
+export function TextInput({
+  variant = "body",
+  color = "textPrimary",
+  style,
+  ...props
+}: TextInputProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  // A `lineHeight` shifts the text of a single-line input off center on iOS.
+  const { lineHeight, ...font } = typography[variant];
+  return (
+    <NativeTextInput
+      cursorColor={colors.primary}
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      placeholderTextColor={colors.textSecondary}
+      selectionHandleColor={colors.primary}
+      style={[
+        font,
+        styles.input,
+        { color: colors[color] },
+        props.multiline && { lineHeight },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0 },
+});

@@ -1,0 +1,5 @@
+export * from "./colors";
+export * from "./layout";
+export * from "./motion";
+export * from "./theme";
+export * from "./typography";

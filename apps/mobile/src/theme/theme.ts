@@ -1,0 +1,28 @@
+import { StyleSheet, useColorScheme } from "react-native";
+
+import { type Colors, darkColors, lightColors } from "./colors";
+
+export type Theme = { colorScheme: "light" | "dark"; colors: Colors };
+
+const lightTheme: Theme = { colorScheme: "light", colors: lightColors };
+const darkTheme: Theme = { colorScheme: "dark", colors: darkColors };
+
+export function useTheme(): Theme {
+  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+}
+
+/**
+ * Builds one style sheet per color scheme at module load, and returns the hook that selects one:
+ * `const useStyles = createThemedStyles((colors) => ({ ... }))`.
+ */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(lightColors)),
+    dark: StyleSheet.create(buildStyles(darkColors)),
+  };
+  return function useStyles(): Styles {
+    return styleSheets[useTheme().colorScheme];
+  };
+}
