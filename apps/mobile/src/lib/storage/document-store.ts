@@ -1,0 +1,115 @@
+import type { KeyValueStorage } from "./key-value-storage";
+import {
+  EMPTY_MANIFEST,
+  getChunkKey,
+  KEY_PREFIX,
+  listChunkKeys,
+  MANIFEST_KEY,
+  readManifest,
+  writeManifest,
+} from "./manifest";
+
+// At most 1.2 MB of UTF-8. Android cannot read back a value of 2 MB.
+const MAX_CHUNK_LENGTH = 400_000;
+
+/**
+ * Named texts of any size with all-or-nothing writes. A write stores its texts under new keys and
+ * then replaces the manifest that points to them, so an interruption leaves the previous state
+ * whole. Calls must not overlap.
+ */
+export type DocumentStore = {
+  listNames(): string[];
+  /** Returns the texts in the order of `names`, with `null` for a document that does not exist. */
+  readDocuments(names: string[]): Promise<(string | null)[]>;
+  /** Replaces each named document; `null` deletes it. */
+  writeDocuments(texts: Map<string, string | null>): Promise<void>;
+};
+
+export async function openDocumentStore(storage: KeyValueStorage): Promise<DocumentStore> {
+  const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const storedManifest = await readManifest(storage);
+  if (!storedManifest && storedKeys.length > 0) {
+    throw new Error(`Key ${MANIFEST_KEY} has no value, but ${storedKeys.length} keys exist.`);
+  }
+
+  let manifest = storedManifest ?? EMPTY_MANIFEST;
+  let generation = manifest.generation;
+  const unreferencedKeys = new Set(storedKeys);
+  unreferencedKeys.delete(MANIFEST_KEY);
+  for (const key of listKeys(listNames())) unreferencedKeys.delete(key);
+
+  function listNames(): string[] {
+    return Object.keys(manifest.documents);
+  }
+
+  function listKeys(names: string[]): string[] {
+    return names.flatMap((name) => listChunkKeys(manifest, name));
+  }
+
+  async function readDocuments(names: string[]): Promise<(string | null)[]> {
+    const keys = listKeys(names);
+    const chunks = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
+    const missingKey = keys.find((key) => !chunks.get(key));
+    if (missingKey) throw new Error(`Key ${missingKey} is in the manifest but has no value.`);
+
+    return names.map((name) => {
+      const texts = listChunkKeys(manifest, name).map((key) => chunks.get(key));
+      return texts.length > 0 ? texts.join("") : null;
+    });
+  }
+
+  async function writeDocuments(texts: Map<string, string | null>): Promise<void> {
+    // With a manifest saved first, chunks without one always mean a failed read.
+    if (manifest === EMPTY_MANIFEST) await writeManifest(storage, manifest);
+
+    // A failed attempt also uses up its generation, because it may have reached the disk.
+    generation += 1;
+    const documents = { ...manifest.documents };
+    const entries: [string, string][] = [];
+    for (const [name, text] of texts) {
+      if (text === null) {
+        delete documents[name];
+        continue;
+      }
+      const chunks = splitIntoChunks(text);
+      documents[name] = [generation, chunks.length];
+      chunks.forEach((chunk, index) => entries.push([getChunkKey(name, generation, index), chunk]));
+    }
+
+    const nextManifest = { ...manifest, generation, documents };
+    try {
+      if (entries.length > 0) await storage.multiSet(entries);
+      await writeManifest(storage, nextManifest);
+    } catch (error) {
+      for (const [key] of entries) unreferencedKeys.add(key);
+      throw error;
+    }
+    for (const key of listKeys([...texts.keys()])) unreferencedKeys.add(key);
+    manifest = nextManifest;
+    await removeUnreferencedKeys();
+  }
+
+  async function removeUnreferencedKeys(): Promise<void> {
+    if (unreferencedKeys.size === 0) return;
+    try {
+      await storage.multiRemove([...unreferencedKeys]);
+      unreferencedKeys.clear();
+    } catch {
+      // The write itself is complete, and the next one removes these keys.
+    }
+  }
+
+  return { listNames, readDocuments, writeDocuments };
+}
+
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < text.length; ) {
+    let end = start + MAX_CHUNK_LENGTH;
+    // Half of a surrogate pair does not survive the conversion to UTF-8.
+    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end -= 1;
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}

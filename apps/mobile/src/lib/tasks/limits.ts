@@ -1,0 +1,36 @@
+import type { Task } from "./model";
+
+/** Text limits count Unicode code points, as the server does. */
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_SUBTASK_COUNT = 200;
+
+/** Input past a limit. Nothing was saved, and `message` is written for the user. */
+export class LimitError extends Error {
+  override name = "LimitError";
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return truncateText(text, maxLength).length < text.length;
+}
+
+/** Returns the first `maxLength` code points of `text`. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // A code point has at most two UTF-16 units, so the rest of a huge text is never split.
+  return [...text.slice(0, maxLength * 2)].slice(0, maxLength).join("");
+}
+
+export function assertWithinLimits(task: Pick<Task, "title" | "note" | "subtasks">): void {
+  if (exceedsLength(task.title, MAX_TITLE_LENGTH)) {
+    throw new LimitError(`A title can have up to ${MAX_TITLE_LENGTH} characters.`);
+  }
+  if (exceedsLength(task.note ?? "", MAX_NOTE_LENGTH)) {
+    throw new LimitError(
+      `A note can have up to ${MAX_NOTE_LENGTH.toLocaleString("en")} characters.`,
+    );
+  }
+  if (task.subtasks.some((subtask) => exceedsLength(subtask.title, MAX_TITLE_LENGTH))) {
+    throw new LimitError(`A subtask can have up to ${MAX_TITLE_LENGTH} characters.`);
+  }
+}

@@ -1,0 +1,126 @@
+import { getDatePart, getMinuteOfDay, getTimePart } from "../dates/local-date";
+import type { Person, Task, TaskState } from "./model";
+
+export type TaskComparator = (first: Task, second: Task) => number;
+
+const STATE_RANKS: Record<TaskState, number> = {
+  collected: 0,
+  scheduled: 1,
+  someday: 2,
+  delegated: 3,
+  done: 4,
+  archived: 5,
+};
+
+const MIN_SORT_INDEX_STEP = 1e-6;
+
+/** The List's order. It is total, so every device shows the same sequence. */
+export function createTaskComparator(people: ReadonlyMap<string, Person>): TaskComparator {
+  function getPersonName(task: Task): string {
+    return people.get(task.delegateId ?? "")?.displayName ?? "";
+  }
+
+  function compareWithinState(first: Task, second: Task): number {
+    switch (first.state) {
+      case "scheduled":
+        return compareStrings(getGroupKey(first), getGroupKey(second));
+      case "delegated":
+        if (first.delegateId === second.delegateId) return 0;
+        return (
+          getPersonName(first).localeCompare(getPersonName(second)) ||
+          compareStrings(getGroupKey(first), getGroupKey(second))
+        );
+      case "done":
+      case "archived":
+        return compareStrings(second.completedAt ?? "", first.completedAt ?? "");
+      default:
+        return 0;
+    }
+  }
+
+  return (first, second) =>
+    STATE_RANKS[first.state] - STATE_RANKS[second.state] ||
+    compareWithinState(first, second) ||
+    first.sortIndex - second.sortIndex ||
+    compareStrings(first.createdAt, second.createdAt) ||
+    compareStrings(first.id, second.id);
+}
+
+/** A drag stays inside one group: Collected, one calendar day, Someday or one person. */
+export function isSameGroup(first: Task, second: Task): boolean {
+  return first.state === second.state && getGroupKey(first) === getGroupKey(second);
+}
+
+/** A scheduled task's initial `sortIndex`: time order, with date-only tasks first. */
+export function getTimeSortIndex({ dueAt, hasTime }: Pick<Task, "dueAt" | "hasTime">): number {
+  return dueAt && hasTime ? getMinuteOfDay(getTimePart(dueAt)) : -1;
+}
+
+/**
+ * Gives `insertedTasks` the `sortIndex` values that put them at `index` in the ordered `group`.
+ * Returns the tasks to save, which include neighbors only when there was no gap between them.
+ */
+export function insertIntoGroup(
+  group: readonly Task[],
+  insertedTasks: readonly Task[],
+  index: number,
+): Task[] {
+  const gapCount = insertedTasks.length + 1;
+  const lowerBound = group[index - 1]?.sortIndex ?? (group[index]?.sortIndex ?? 0) - gapCount;
+  const upperBound = group[index]?.sortIndex ?? lowerBound + gapCount;
+  if ((upperBound - lowerBound) / gapCount >= MIN_SORT_INDEX_STEP) {
+    return distributeSortIndexes(insertedTasks, lowerBound, upperBound);
+  }
+
+  // Renumbering within one integer keeps the time order for tasks that join the day later.
+  const integerPart = Math.floor(lowerBound);
+  const isNeighbor = (task: Task): boolean => Math.floor(task.sortIndex) === integerPart;
+  const renumberedTasks = [
+    ...group.slice(0, index).filter(isNeighbor),
+    ...insertedTasks,
+    ...group.slice(index).filter(isNeighbor),
+  ];
+  return distributeSortIndexes(renumberedTasks, integerPart, integerPart + 1);
+}
+
+/** Adds `newTasks` to `orderedTasks` with a binary search each, instead of sorting everything. */
+export function mergeIntoOrder(
+  orderedTasks: readonly Task[],
+  newTasks: readonly Task[],
+  compareTasks: TaskComparator,
+): Task[] {
+  const merged: Task[] = [];
+  let start = 0;
+  for (const task of [...newTasks].sort(compareTasks)) {
+    const end = findInsertionIndex(orderedTasks, task, compareTasks);
+    for (const earlierTask of orderedTasks.slice(start, end)) merged.push(earlierTask);
+    merged.push(task);
+    start = end;
+  }
+  return merged.concat(orderedTasks.slice(start));
+}
+
+function findInsertionIndex(
+  orderedTasks: readonly Task[],
+  task: Task,
+  compareTasks: TaskComparator,
+): number {
+  let low = 0;
+  let high = orderedTasks.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareTasks(orderedTasks[middle] as Task, task) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function getGroupKey(task: Task): string {
+  if (task.state === "scheduled") return getDatePart(task.dueAt ?? "");
+  return task.state === "delegated" ? (task.delegateId ?? "") : "";
+}
+
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,0 +1,21 @@
+import { getDatePart, type LocalDate, type LocalDateTime } from "../dates/local-date";
+import type { OpenState, Task } from "./model";
+
+export function isOpen(task: Task): task is Task & { state: OpenState } {
+  return task.state !== "done" && task.state !== "archived";
+}
+
+/** A timed task is overdue from its minute on, a date-only task from the next day. */
+export function isOverdue(task: Task, now: LocalDateTime): boolean {
+  if (task.dueAt === null || !isOpen(task)) return false;
+  return task.hasTime ? task.dueAt <= now : getDatePart(task.dueAt) < getDatePart(now);
+}
+
+/** Whether `task` is open and due on `date` or earlier. */
+export function isDueBy(task: Task, date: LocalDate): boolean {
+  return task.dueAt !== null && isOpen(task) && getDatePart(task.dueAt) <= date;
+}
+
+export function countOpenSubtasks(task: Task): number {
+  return task.subtasks.filter((subtask) => !subtask.done).length;
+}

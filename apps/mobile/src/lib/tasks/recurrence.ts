@@ -1,0 +1,60 @@
+import {
+  addToDate,
+  getDateDifference,
+  getDatePart,
+  getTimePart,
+  getWeekday,
+  joinDateTime,
+  type DateUnit,
+  type LocalDate,
+  type LocalDateTime,
+} from "../dates/local-date";
+import type { RepeatPattern, RepeatRule } from "./model";
+
+export type AnchoredPattern = RepeatPattern & Pick<RepeatRule, "anchorAt">;
+
+export const FREQUENCY_UNITS: Record<RepeatRule["freq"], DateUnit> = {
+  daily: "day",
+  weekly: "week",
+  monthly: "month",
+  yearly: "year",
+};
+
+/** Returns the first `dueAt` on a day later than `afterDate`, or `null` once the rule has ended. */
+export function getNextOccurrence(
+  rule: AnchoredPattern,
+  afterDate: LocalDate,
+): LocalDateTime | null {
+  const date = findNextDate(rule, afterDate);
+  if (rule.endsAt && date > rule.endsAt) return null;
+  return joinDateTime(date, getTimePart(rule.anchorAt));
+}
+
+function findNextDate(rule: AnchoredPattern, afterDate: LocalDate): LocalDate {
+  const anchorDate = getDatePart(rule.anchorAt);
+  const unit = FREQUENCY_UNITS[rule.freq];
+  const dayOffsets = getDayOffsets(rule);
+  const elapsedPeriods = Math.floor(getDateDifference(anchorDate, afterDate, unit) / rule.interval);
+
+  // Each period is computed from the anchor, so one short month does not shift the later ones.
+  for (let period = Math.max(0, elapsedPeriods - 1); ; period += 1) {
+    const periodDate = addToDate(anchorDate, period * rule.interval, unit);
+    const date = dayOffsets
+      .map((dayOffset) => addToDate(periodDate, dayOffset, "day"))
+      .find((candidate) => candidate >= anchorDate && candidate > afterDate);
+    if (date) return date;
+  }
+}
+
+/** Lists a period's occurrences as days from the anchor's weekday, in a week that starts on Monday. */
+function getDayOffsets(rule: AnchoredPattern): number[] {
+  if (rule.freq !== "weekly" || !rule.weekdays?.length) return [0];
+  const anchorOffset = countDaysSinceMonday(getWeekday(getDatePart(rule.anchorAt)));
+  return rule.weekdays
+    .map((weekday) => countDaysSinceMonday(weekday) - anchorOffset)
+    .sort((first, second) => first - second);
+}
+
+function countDaysSinceMonday(weekday: number): number {
+  return (weekday + 6) % 7;
+}
