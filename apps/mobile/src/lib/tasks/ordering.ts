@@ -83,6 +83,15 @@ export function insertIntoGroup(
   return distributeSortIndexes(renumberedTasks, integerPart, integerPart + 1);
 }
 
+function distributeSortIndexes(
+  tasks: readonly Task[],
+  lowerBound: number,
+  upperBound: number,
+): Task[] {
+  const step = (upperBound - lowerBound) / (tasks.length + 1);
+  return tasks.map((task, index) => ({ ...task, sortIndex: lowerBound + step * (index + 1) }));
+}
+
 /** Adds `newTasks` to `orderedTasks` with a binary search each, instead of sorting everything. */
 export function mergeIntoOrder(
   orderedTasks: readonly Task[],

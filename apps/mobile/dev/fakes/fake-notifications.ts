@@ -1,0 +1,6 @@
+// SEAM(reminders)
+import type { NotificationAdapter } from "@/lib/reminders/notification-adapter";
+
+export function createFakeNotifications(): NotificationAdapter {
+  return {};
+}

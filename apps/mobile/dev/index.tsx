@@ -1,0 +1,58 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+
+import { AppRoot } from "@/AppRoot";
+import { cacheSuccess } from "@/lib/cache-success";
+import { createAppRuntime, type AppRuntime } from "@/runtime/app-runtime";
+import type { PlatformAdapters } from "@/runtime/platform-adapters";
+
+import { browserFiles } from "./fakes/browser-files";
+import { createBrowserStorage } from "./fakes/browser-storage";
+import { fakeDateTimePicker } from "./fakes/fake-date-time-picker";
+import { createFakeNotifications } from "./fakes/fake-notifications";
+import { createFakeWidget } from "./fakes/fake-widget";
+import { createPreviewSharingAdapters } from "./fakes/preview-sharing-adapters";
+import { createPreviewSyncStore } from "./fakes/preview-sync-store";
+import { NotificationOverlay } from "./NotificationOverlay";
+import { seedScenario } from "./scenarios/seed-scenario";
+import { enableTouchScrolling } from "./touch-scrolling";
+
+declare global {
+  /** For the browser console, end-to-end tests and benchmarks. */
+  var offhandRuntime: AppRuntime | undefined;
+}
+
+const adapters = {
+  storage: createBrowserStorage(),
+  files: browserFiles,
+  dateTimePicker: fakeDateTimePicker,
+  notifications: createFakeNotifications(),
+  widget: createFakeWidget(),
+  syncStore: createPreviewSyncStore(),
+  sharing: createPreviewSharingAdapters(),
+} satisfies PlatformAdapters;
+
+const launchParameters = new URLSearchParams(location.search);
+
+const loadRuntime = cacheSuccess(async () => {
+  const isFirstLaunch = (await adapters.storage.getAllKeys()).length === 0;
+  const runtime = await createAppRuntime(adapters);
+  if (isFirstLaunch) await seedScenario(runtime, launchParameters);
+  globalThis.offhandRuntime = runtime;
+  return runtime;
+});
+
+enableTouchScrolling();
+
+function PreviewApp(): ReactElement {
+  return (
+    <>
+      <AppRoot loadRuntime={loadRuntime} adapters={adapters} />
+      <NotificationOverlay notifications={adapters.notifications} />
+    </>
+  );
+}
+
+registerRootComponent(PreviewApp);

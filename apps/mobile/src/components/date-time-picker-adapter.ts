@@ -1,0 +1,2 @@
+// SEAM(design)
+export type DateTimePickerAdapter = object;

@@ -1,0 +1,2 @@
+// SEAM(reminders)
+export type NotificationAdapter = object;

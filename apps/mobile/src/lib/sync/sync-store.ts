@@ -1,0 +1,2 @@
+// SEAM(sync)
+export type SyncStore = object;

@@ -1,0 +1,4 @@
+// SEAM(design)
+import type { DateTimePickerAdapter } from "@/components/date-time-picker-adapter";
+
+export const dateTimePicker: DateTimePickerAdapter = {};

@@ -1,0 +1,2 @@
+// SEAM(list)
+export function registerQuickActions(): void {}

@@ -1,0 +1,4 @@
+// SEAM(sharing)
+export function AccountCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM(reminders)
+export function NotificationPermissionBanner(): null {
+  return null;
+}

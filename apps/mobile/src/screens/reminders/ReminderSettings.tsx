@@ -1,0 +1,4 @@
+// SEAM(reminders)
+export function ReminderSettings(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM(sharing)
+export function InboxSection(): null {
+  return null;
+}

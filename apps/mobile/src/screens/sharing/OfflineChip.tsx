@@ -1,0 +1,4 @@
+// SEAM(sharing)
+export function OfflineChip(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM(sync)
+export function SyncSettingRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM(tabs)
+export function DailyTipCard(): null {
+  return null;
+}

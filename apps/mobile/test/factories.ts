@@ -1,0 +1,1 @@
+export { buildPerson, buildTask, type TaskSeed } from "../dev/scenarios/scenario";

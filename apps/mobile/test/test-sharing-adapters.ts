@@ -1,0 +1,6 @@
+// SEAM(sharing)
+import type { SharingAdapters } from "@/lib/sharing/sharing-adapters";
+
+export function createTestSharingAdapters(): SharingAdapters {
+  return {};
+}
