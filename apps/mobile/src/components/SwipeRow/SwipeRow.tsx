@@ -1,0 +1,75 @@
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { Pressable } from "@/components/Pressable";
+import { createThemedStyles } from "@/theme";
+
+import type { Swipe } from "./swipe";
+import { SwipePane } from "./SwipePane";
+import { useSwipeGesture } from "./use-swipe-gesture";
+import type { SwipeGroup } from "./use-swipe-group";
+
+export type SwipeRowHandle = {
+  /** Opens the menu of `rightSwipe` for a moment, to show that it exists. */
+  previewRightMenu: () => void;
+};
+
+type SwipeRowProps = {
+  ref?: Ref<SwipeRowHandle>;
+  group: SwipeGroup;
+  leftSwipe?: Swipe;
+  rightSwipe?: Swipe;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** A row that slides sideways to reveal actions. Its panes are mounted only while it is displaced. */
+export function SwipeRow({
+  ref,
+  group,
+  leftSwipe,
+  rightSwipe,
+  testID,
+  children,
+}: SwipeRowProps): ReactElement {
+  const styles = useStyles();
+  const { gesture, offset, rowWidth, stage, visibleSwipes, closeRow, previewRightMenu } =
+    useSwipeGesture({ left: leftSwipe, right: rightSwipe }, group);
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useImperativeHandle(ref, () => ({ previewRightMenu }));
+
+  const paneProps = { offset, stage, onClose: closeRow };
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        onLayout={(event) => rowWidth.set(event.nativeEvent.layout.width)}
+        style={styles.row}
+        testID={testID}
+      >
+        {visibleSwipes?.left && (
+          <SwipePane direction="left" swipe={visibleSwipes.left} {...paneProps} />
+        )}
+        {visibleSwipes?.right && (
+          <SwipePane direction="right" swipe={visibleSwipes.right} {...paneProps} />
+        )}
+        <Animated.View style={[styles.content, contentStyle]}>
+          {children}
+          {visibleSwipes && (
+            <Pressable
+              aria-label="Close actions"
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { overflow: "hidden" },
+  content: { backgroundColor: colors.surface },
+}));

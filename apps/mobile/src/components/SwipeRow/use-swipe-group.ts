@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { type SharedValue, useSharedValue } from "react-native-reanimated";
+
+type OpenRow = { id: string; close: () => void };
+
+/** Coordinates the rows of one list, so that at most one is open. */
+export type SwipeGroup = {
+  /** While true, no row starts a swipe. */
+  isLocked: SharedValue<boolean>;
+  setOpenRow: (row: OpenRow) => void;
+  closeOpenRow: () => void;
+};
+
+function createSwipeGroup(isLocked: SharedValue<boolean>): SwipeGroup {
+  let openRow: OpenRow | null = null;
+  return {
+    isLocked,
+    setOpenRow(row) {
+      if (openRow?.id !== row.id) openRow?.close();
+      openRow = row;
+    },
+    closeOpenRow() {
+      openRow?.close();
+      openRow = null;
+    },
+  };
+}
+
+export function useSwipeGroup(): SwipeGroup {
+  const isLocked = useSharedValue(false);
+  const [group] = useState(() => createSwipeGroup(isLocked));
+  return group;
+}
