@@ -25,14 +25,12 @@ export function createDemoScenario(now: Date): Scenario {
   const archivedTasks = DAILY_COMPLETION_COUNTS.flatMap((count, dayIndex) => {
     const morningMs = parseLocalDateTime(getDueAt(-1 - dayIndex, "07:10")).getTime();
     return Array.from({ length: count }, (_, index) => morningMs + index * 127 * MINUTE_MS);
-  }).map(
-    (completedAtMs, index): TaskSeed => ({
-      title: getSampleTitle(index),
-      state: "archived",
-      createdAt: new Date(completedAtMs - 2 * DAY_MS).toISOString(),
-      completedAt: new Date(completedAtMs).toISOString(),
-    }),
-  );
+  }).map((completedAtMs, index): TaskSeed => ({
+    title: getSampleTitle(index),
+    state: "archived",
+    createdAt: new Date(completedAtMs - 2 * DAY_MS).toISOString(),
+    completedAt: new Date(completedAtMs).toISOString(),
+  }));
 
   return {
     people: [{ id: "jonas", displayName: "Jonas Tan", phoneE164: "+12025550143" }],

@@ -6,7 +6,11 @@ import type { Scenario, TaskSeed } from "./scenario";
 const COMPLETIONS_PER_DAY = 28;
 
 /** Of every ten active tasks, three are collected, one is someday and six are scheduled. */
-export function createLargeScenario(now: Date, activeCount: number, archivedCount: number): Scenario {
+export function createLargeScenario(
+  now: Date,
+  activeCount: number,
+  archivedCount: number,
+): Scenario {
   return {
     tasks: [
       ...Array.from({ length: activeCount }, (_, index) => createActiveSeed(now, index)),

@@ -1,6 +1,12 @@
 import { joinDateTime, toLocalDate } from "@/lib/dates/local-date";
 import { createId, deriveId } from "@/lib/ids";
-import { createTask, type Person, type RepeatRule, type Subtask, type Task } from "@/lib/tasks/model";
+import {
+  createTask,
+  type Person,
+  type RepeatRule,
+  type Subtask,
+  type Task,
+} from "@/lib/tasks/model";
 import { getTimeSortIndex } from "@/lib/tasks/ordering";
 
 /** A task with only the fields that matter. `state` defaults to what the other fields imply. */
@@ -13,7 +19,10 @@ export type PersonSeed = Pick<Person, "id" | "displayName"> & Partial<Person>;
 
 export type Scenario = { tasks: TaskSeed[]; people?: PersonSeed[] };
 
-export function buildTask({ subtasks = [], repeatRule, ...fields }: TaskSeed = {}, index = 0): Task {
+export function buildTask(
+  { subtasks = [], repeatRule, ...fields }: TaskSeed = {},
+  index = 0,
+): Task {
   const now = new Date();
   const state = fields.state ?? (fields.completedAt ? "done" : inferOpenState(fields));
   const task = createTask({ id: createId(), title: "Buy stamps", ...fields, state }, now);

@@ -104,7 +104,7 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
 
 function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + MAX_CHUNK_LENGTH;
     // Half of a surrogate pair does not survive the conversion to UTF-8.
     if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end -= 1;

@@ -13,6 +13,8 @@ export function removeDelegation(task: Task): Task {
 /** Whether completing this task cancelled its share, so that restoring it gives Collected. */
 export function isShareCancelledByCompletion(task: Task): boolean {
   return (
-    task.previousState === "delegated" && task.remoteShareId !== null && task.share?.status !== "done"
+    task.previousState === "delegated" &&
+    task.remoteShareId !== null &&
+    task.share?.status !== "done"
   );
 }
