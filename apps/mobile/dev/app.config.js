@@ -15,5 +15,4 @@ module.exports = {
   web: { output: "single" },
   // Route types are generated once, in the parent project.
   experiments: { ...app.experiments, typedRoutes: false },
-  extra: { router: { root: "../src/app" } },
 };

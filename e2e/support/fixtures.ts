@@ -1,0 +1,80 @@
+import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
+
+import { API_URL } from "./environment";
+
+export { expect };
+
+/** Friday, 09:41 in New York. The clock keeps running from here. */
+export const START_TIME = new Date("2027-01-08T09:41:00-05:00");
+
+export type Seed = {
+  tasks?: ({ title: string } & Record<string, unknown>)[];
+  people?: Record<string, unknown>[];
+};
+
+export type OpenAppOptions = {
+  path?: string;
+  /** The value of `?scenario=`, with its parameters: `demo`, `large&active=150&archived=0`. */
+  scenario?: string;
+  /** Records that the preview stores if its storage is empty. */
+  seed?: Seed;
+};
+
+/** Defined by the preview's entry point. */
+declare const offhandRuntime: { flushPendingWrites: () => Promise<void> };
+
+type Fixtures = {
+  /** Uncaught exceptions of every page. The test fails unless this is empty when it ends. */
+  pageErrors: Error[];
+  /** Creates a page with its own storage and clock, as on a second phone. */
+  createDevicePage: () => Promise<Page>;
+};
+
+async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
+  context.on("weberror", (webError) => pageErrors.push(webError.error()));
+  await context.clock.install({ time: START_TIME });
+  await context.addInitScript((url) => Object.assign(globalThis, { offhandApiUrl: url }), API_URL);
+}
+
+export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  pageErrors: async ({}, provide) => {
+    const pageErrors: Error[] = [];
+    await provide(pageErrors);
+    expect(pageErrors.map((error) => error.stack || error.message)).toEqual([]);
+  },
+  context: async ({ context, pageErrors }, provide) => {
+    await prepareContext(context, pageErrors);
+    await provide(context);
+  },
+  createDevicePage: async ({ browser, pageErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await prepareContext(context, pageErrors);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+async function loadUrl(page: Page, url: string): Promise<void> {
+  await page.goto(url);
+  await page.locator("#root").getByText(/\S/).filter({ visible: true }).first().waitFor();
+}
+
+export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+  const { path = "/", scenario, seed } = options;
+  if (seed) {
+    await page.addInitScript((value) => Object.assign(globalThis, { offhandSeed: value }), seed);
+  }
+  const separator = path.includes("?") ? "&" : "?";
+  await loadUrl(page, scenario ? `${path}${separator}scenario=${scenario}` : path);
+}
+
+/** Discards everything in memory and starts the app again from its storage. */
+export async function relaunchApp(page: Page, path = "/"): Promise<void> {
+  await page.evaluate(() => offhandRuntime.flushPendingWrites());
+  await loadUrl(page, path);
+}
