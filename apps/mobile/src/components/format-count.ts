@@ -1,0 +1,9 @@
+/** Returns `noun` in the number that `count` requires. `noun` must form its plural with "s". */
+export function pluralizeNoun(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
+/** `formatCount(3, "task")` is "3 tasks". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${pluralizeNoun(count, noun)}`;
+}
