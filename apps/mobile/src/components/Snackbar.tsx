@@ -3,12 +3,18 @@ import Animated from "react-native-reanimated";
 
 import { createThemedStyles, radii, shadows, spacing, transitions } from "@/theme";
 
+import { IconButton } from "./IconButton";
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
-type SnackbarProps = { message: string; action?: { label: string; onPress: () => void } };
+type SnackbarProps = {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** Shows a close button, for a snackbar that does not time out. */
+  onDismiss?: () => void;
+};
 
-export function Snackbar({ message, action }: SnackbarProps): ReactElement {
+export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactElement {
   const styles = useStyles();
   return (
     <Animated.View
@@ -27,6 +33,9 @@ export function Snackbar({ message, action }: SnackbarProps): ReactElement {
           </Text>
         </Pressable>
       )}
+      {onDismiss && (
+        <IconButton color="onSnackbar" icon="close" label="Dismiss" onPress={onDismiss} />
+      )}
     </Animated.View>
   );
 }
@@ -38,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: "100%",
     maxWidth: 480,
     minHeight: 52,
-    paddingHorizontal: spacing.lg,
+    paddingStart: spacing.lg,
     borderRadius: radii.button,
     backgroundColor: colors.snackbar,
     boxShadow: shadows.floating,
@@ -47,7 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
   action: {
     alignSelf: "stretch",
     justifyContent: "center",
-    marginEnd: -spacing.lg,
     paddingHorizontal: spacing.lg,
   },
 }));

@@ -27,6 +27,8 @@ export function TextInput({
   const { lineHeight, ...font } = typography[variant];
   return (
     <NativeTextInput
+      // react-native-web reads only this older form of `submitBehavior`.
+      blurOnSubmit={props.submitBehavior && props.submitBehavior === "blurAndSubmit"}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}

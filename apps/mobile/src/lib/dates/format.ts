@@ -1,8 +1,12 @@
 import { type FormatName, getFormatter } from "./formatters";
-
-type LocalDate = string;
-type LocalTime = string;
-type LocalDateTime = string;
+import {
+  getDateDifference,
+  getDatePart,
+  getTimePart,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from "./local-date";
 
 export type DateFormatName = Exclude<FormatName, "time">;
 
@@ -12,10 +16,6 @@ const ADJACENT_DAY_NAMES = new Map([
   [0, "Today"],
   [1, "Tomorrow"],
 ]);
-
-function countDays(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / 86_400_000;
-}
 
 function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
@@ -38,12 +38,14 @@ export function formatShortDate(date: LocalDate, today: LocalDate): string {
 
 /** "Yesterday", "Today" or "Tomorrow"; otherwise the short date. */
 export function formatCalendarDay(date: LocalDate, today: LocalDate): string {
-  return ADJACENT_DAY_NAMES.get(countDays(today, date)) ?? formatShortDate(date, today);
+  return (
+    ADJACENT_DAY_NAMES.get(getDateDifference(today, date, "day")) ?? formatShortDate(date, today)
+  );
 }
 
 /** Like `formatCalendarDay`, but a date two to six days ahead is its weekday: "Monday". */
 export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
-  const dayCount = countDays(today, date);
+  const dayCount = getDateDifference(today, date, "day");
   return dayCount > 1 && dayCount < DAYS_PER_WEEK
     ? formatDate(date, "weekday")
     : formatCalendarDay(date, today);
@@ -52,13 +54,13 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
 /** "Today", "Yesterday" or "Wednesday, January 6", with the year outside the year of `today`. */
 export function formatDayHeading(date: LocalDate, today: LocalDate): string {
   return (
-    ADJACENT_DAY_NAMES.get(countDays(today, date)) ??
+    ADJACENT_DAY_NAMES.get(getDateDifference(today, date, "day")) ??
     formatDate(date, isSameYear(date, today) ? "longDate" : "longDateWithYear")
   );
 }
 
 /** "Yesterday", "Today, 2:30 PM", "Monday" or "Tue, Jan 12". */
 export function formatDueAt(dueAt: LocalDateTime, hasTime: boolean, today: LocalDate): string {
-  const day = formatRelativeDay(dueAt.slice(0, 10), today);
-  return hasTime ? `${day}, ${formatTime(dueAt.slice(11))}` : day;
+  const day = formatRelativeDay(getDatePart(dueAt), today);
+  return hasTime ? `${day}, ${formatTime(getTimePart(dueAt))}` : day;
 }

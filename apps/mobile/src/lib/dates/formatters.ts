@@ -5,12 +5,14 @@ const FORMAT_OPTIONS = {
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
   narrowWeekday: { weekday: "narrow" },
+  day: { day: "numeric" },
   monthDay: { month: "long", day: "numeric" },
   shortMonthDay: { month: "short", day: "numeric" },
   shortDate: { weekday: "short", month: "short", day: "numeric" },
   shortDateWithYear: { month: "short", day: "numeric", year: "numeric" },
   longDate: { weekday: "long", month: "long", day: "numeric" },
   longDateWithYear: { weekday: "long", month: "long", day: "numeric", year: "numeric" },
+  monthYear: { month: "long", year: "numeric" },
   year: { year: "numeric" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 

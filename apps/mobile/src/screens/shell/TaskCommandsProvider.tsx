@@ -1,0 +1,40 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+
+import { ConfirmationDialog } from "@/components/ConfirmationDialog";
+import type { Task } from "@/lib/tasks/model";
+import { countOpenSubtasks } from "@/lib/tasks/queries";
+import { useRuntime } from "@/runtime/runtime-context";
+
+import { quoteTitle } from "./describe-undo-offer";
+import { type CompletionRequest, createTaskCommands } from "./task-commands";
+import { TaskCommandsContext } from "./use-task-commands";
+
+function describeOpenSubtasks(task: Task): string {
+  const openCount = countOpenSubtasks(task);
+  return openCount === 1 ? "1 subtask is still open" : `${openCount} subtasks are still open`;
+}
+
+export function TaskCommandsProvider({ children }: { children: ReactNode }): ReactElement {
+  const runtime = useRuntime();
+  const [request, setRequest] = useState<CompletionRequest | null>(null);
+  const commands = useMemo(() => createTaskCommands(runtime, setRequest), [runtime]);
+
+  function confirmCompletion(): void {
+    setRequest(null);
+    request?.commitCompletion();
+  }
+
+  return (
+    <TaskCommandsContext value={commands}>
+      {children}
+      {request && (
+        <ConfirmationDialog
+          actions={[{ label: "Mark done anyway", onPress: confirmCompletion }]}
+          message={`Is ${quoteTitle(request.task.title)} finished all the same?`}
+          onCancel={() => setRequest(null)}
+          title={describeOpenSubtasks(request.task)}
+        />
+      )}
+    </TaskCommandsContext>
+  );
+}
