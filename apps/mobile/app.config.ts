@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
-const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.offhand";
+const APPLICATION_ID = process.env.APPLICATION_ID || "app.offhand";
+const PRIMARY_COLOR = "#1F5C45";
 
 const config: ExpoConfig = {
   name: "Offhand",
@@ -8,16 +9,25 @@ const config: ExpoConfig = {
   version: "1.0.0",
   scheme: "offhand",
   platforms: ["ios", "android"],
-  orientation: "default",
+  icon: "./assets/icons/icon.png",
+  primaryColor: PRIMARY_COLOR,
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    icon: { light: "./assets/icons/icon.png", dark: "./assets/icons/icon-dark.png" },
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // iPhones stay in portrait. iPads have their own key, which allows every orientation.
+    infoPlist: { UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"] },
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icons/adaptive-foreground.png",
+      monochromeImage: "./assets/icons/monochrome.png",
+      backgroundColor: PRIMARY_COLOR,
+    },
     allowBackup: true,
     // Added by the project template or by a library's manifest, and never requested.
     blockedPermissions: [
@@ -32,10 +42,20 @@ const config: ExpoConfig = {
     "expo-router",
     "expo-background-task",
     "expo-quick-actions",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/icons/splash.png",
+        imageWidth: 160,
+        backgroundColor: "#FDFDFA",
+        dark: { image: "./assets/icons/splash-dark.png", backgroundColor: "#121915" },
+      },
+    ],
     "./plugins/with-task-storage",
     "./plugins/with-reminders",
     "./plugins/with-sharing",
     "./plugins/with-icloud",
+    "./plugins/with-widgets",
   ],
   experiments: { reactCompiler: true, typedRoutes: true },
 };
