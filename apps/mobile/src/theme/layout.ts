@@ -15,6 +15,8 @@ export const sizes = {
   columnWidth: 640,
   railWidth: 88,
   tabletMinWidth: 820,
+  /** Excludes a phone in landscape. */
+  tabletMinHeight: 500,
 } as const;
 
 export const shadows = {
@@ -26,7 +28,8 @@ export const shadows = {
 const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
 
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= sizes.tabletMinWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= sizes.tabletMinWidth && height >= sizes.tabletMinHeight;
 }
 
 /** True when the system text size is so large that side-by-side text should stack. */

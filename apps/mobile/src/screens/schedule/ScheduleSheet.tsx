@@ -1,0 +1,183 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { CardRow } from "@/components/CardRow";
+import { ConfirmationDialog } from "@/components/ConfirmationDialog";
+import { Sheet } from "@/components/Sheet";
+import { formatDueAt, formatShortDate } from "@/lib/dates/format";
+import type { Task } from "@/lib/tasks/model";
+import { type Schedule, scheduleTask } from "@/lib/tasks/scheduling";
+import { useRuntime } from "@/runtime/runtime-context";
+import { goBack } from "@/screens/shell/navigation";
+import { useTask } from "@/screens/shell/use-task";
+import { useTaskCommands } from "@/screens/shell/use-task-commands";
+import { spacing } from "@/theme";
+
+import { DelegateRow } from "./DelegateRow";
+import { GroupHeader } from "./GroupHeader";
+import { MissingTaskSheet } from "./MissingTaskSheet";
+import { RepeatEditor } from "./RepeatEditor";
+import {
+  buildSchedule,
+  createScheduleDraft,
+  needsScopeChoice,
+  type ScheduleDraft,
+} from "./schedule-draft";
+import { ScheduleForm } from "./ScheduleForm";
+import { SchedulePresets } from "./SchedulePresets";
+
+const TITLE = "When?";
+
+/** Where the user goes once the form is saved. */
+type Destination = "back" | "delegate";
+
+export function ScheduleSheet({
+  taskId,
+  isInitiallyExpanded,
+}: {
+  taskId: string;
+  isInitiallyExpanded: boolean;
+}): ReactElement {
+  const task = useTask(taskId);
+  if (!task) return <MissingTaskSheet title={TITLE} />;
+  return <TaskScheduleSheet isInitiallyExpanded={isInitiallyExpanded} task={task} />;
+}
+
+function TaskScheduleSheet({
+  task,
+  isInitiallyExpanded,
+}: {
+  task: Task;
+  isInitiallyExpanded: boolean;
+}): ReactElement {
+  const commands = useTaskCommands();
+  const today = useStore(useRuntime().clock, (state) => state.today);
+  const [step, setStep] = useState<"presets" | "form" | "repeat">(
+    isInitiallyExpanded ? "form" : "presets",
+  );
+  const [editedDraft, setEditedDraft] = useState<ScheduleDraft | null>(null);
+  const [destinationAfterScopeChoice, setDestinationAfterScopeChoice] =
+    useState<Destination | null>(null);
+  const draft = editedDraft ?? createScheduleDraft(task, today);
+  const canClearDate = task.dueAt !== null || task.state === "someday";
+
+  function editDraft(fields: Partial<ScheduleDraft>): void {
+    setEditedDraft({ ...draft, ...fields });
+  }
+
+  function leaveSheet(destination: Destination): void {
+    if (destination === "back") goBack();
+    // Returns to the picker if it opened this sheet, and otherwise replaces this sheet with it.
+    else router.dismissTo({ pathname: "/delegate", params: { taskId: task.id } });
+  }
+
+  function saveDraft(scope: Schedule["scope"], destination: Destination): void {
+    setDestinationAfterScopeChoice(null);
+    commands.scheduleTask(task.id, buildSchedule(task, draft, scope));
+    leaveSheet(destination);
+  }
+
+  function submitDraft(destination: Destination): void {
+    if (needsScopeChoice(task, draft)) setDestinationAfterScopeChoice(destination);
+    else saveDraft("occurrence", destination);
+  }
+
+  function clearDate(): void {
+    commands.clearTaskDate(task.id);
+    goBack();
+  }
+
+  if (step === "repeat") {
+    return (
+      <Sheet
+        footer={<Button label="Done" onPress={() => setStep("form")} />}
+        onBack={() => setStep("form")}
+        onClose={goBack}
+        subtitle={task.title}
+        title="Repeat"
+      >
+        <RepeatEditor
+          onChange={(repeat) => editDraft({ repeat })}
+          previewTask={scheduleTask(task, buildSchedule(task, draft))}
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      footer={
+        step === "form" && (
+          <Button
+            label={`Schedule for ${formatShortDate(draft.date, today)}`}
+            onPress={() => submitDraft("back")}
+          />
+        )
+      }
+      onClose={goBack}
+      subtitle={task.title}
+      title={TITLE}
+    >
+      <SchedulePresets onApplied={goBack} taskId={task.id} />
+      <View>
+        <GroupHeader
+          action={
+            canClearDate && (
+              <Button label="Clear date" onPress={clearDate} size="small" variant="text" />
+            )
+          }
+          title="Schedule"
+        />
+        <View style={styles.cards}>
+          {step === "form" && (
+            <ScheduleForm
+              draft={draft}
+              onChange={editDraft}
+              onEditRepeat={() => setStep("repeat")}
+            />
+          )}
+          <Card variant="inset">
+            {step === "presets" && (
+              <CardRow
+                icon="calendar-clear-outline"
+                label="Pick a date"
+                onPress={() => setStep("form")}
+                value={task.dueAt ? formatDueAt(task.dueAt, task.hasTime, today) : undefined}
+              />
+            )}
+            <DelegateRow
+              onPress={() => (editedDraft ? submitDraft("delegate") : leaveSheet("delegate"))}
+              task={task}
+            />
+          </Card>
+        </View>
+      </View>
+      {destinationAfterScopeChoice && (
+        <ConfirmationDialog
+          actions={[
+            {
+              label: "This time",
+              onPress: () => saveDraft("occurrence", destinationAfterScopeChoice),
+            },
+            {
+              label: "Every time",
+              variant: "secondary",
+              onPress: () => saveDraft("series", destinationAfterScopeChoice),
+            },
+          ]}
+          message="Move it just this time, or from now on?"
+          onCancel={() => setDestinationAfterScopeChoice(null)}
+          title="This task repeats"
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+});
