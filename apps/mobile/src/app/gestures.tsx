@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { GestureGuideScreen } from "@/screens/settings/gestures/GestureGuideScreen";
+
+export default function GestureGuideRoute(): ReactElement {
+  return <GestureGuideScreen />;
+}

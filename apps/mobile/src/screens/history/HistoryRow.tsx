@@ -1,0 +1,119 @@
+import { memo, type ReactElement } from "react";
+import { type AccessibilityActionEvent, View } from "react-native";
+
+import { Icon } from "@/components/Icon";
+import { IconCircle } from "@/components/IconCircle";
+import { Pressable } from "@/components/Pressable";
+import { createDeleteSwipe, type SwipeGroup, SwipeRow } from "@/components/SwipeRow";
+import { Text } from "@/components/Text";
+import type { HistoryEntry } from "@/lib/history/entries";
+import { useTaskCommands } from "@/screens/shell/use-task-commands";
+import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
+
+import { describeEntry } from "./describe-entry";
+
+type HistoryRowProps = {
+  entry: HistoryEntry;
+  noteExcerpt: string | null;
+  hasSeparator: boolean;
+  swipeGroup: SwipeGroup;
+  onOpen: (entry: HistoryEntry) => void;
+};
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: "restore", label: "Restore" },
+  { name: "delete", label: "Delete permanently" },
+];
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  noteExcerpt,
+  hasSeparator,
+  swipeGroup,
+  onOpen,
+}: HistoryRowProps): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { deleteTask, restoreTask } = useTaskCommands();
+  const { id, title } = entry.task;
+  const { time, repeat, share } = describeEntry(entry);
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === "restore") restoreTask(id);
+    if (nativeEvent.actionName === "delete") deleteTask(id);
+  }
+
+  return (
+    <SwipeRow
+      group={swipeGroup}
+      leftSwipe={createDeleteSwipe(() => deleteTask(id))}
+      testID="history-row"
+    >
+      <View style={styles.row}>
+        <Pressable
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          aria-label={[title, time, repeat, share, noteExcerpt].filter(Boolean).join(", ")}
+          onAccessibilityAction={runAccessibilityAction}
+          onPress={() => onOpen(entry)}
+          style={styles.summary}
+        >
+          <IconCircle icon="checkmark" />
+          <View style={styles.texts}>
+            <Text numberOfLines={2}>{title}</Text>
+            <Text color="textSecondary" numberOfLines={isLargeText ? 2 : 1} variant="metadata">
+              {time}
+              {repeat && (
+                <>
+                  {" · "}
+                  <Icon color="textSecondary" name="repeat-outline" size={13} /> {repeat}
+                </>
+              )}
+              {share && ` · ${share}`}
+              {noteExcerpt && ` · ${noteExcerpt}`}
+            </Text>
+          </View>
+        </Pressable>
+        <Pressable
+          aria-label={`Restore ${title}`}
+          onPress={() => restoreTask(id)}
+          style={styles.restoreButton}
+        >
+          {isLargeText ? (
+            <Icon name="arrow-undo-outline" size={26} />
+          ) : (
+            <Text color="primary" variant="label">
+              Restore
+            </Text>
+          )}
+        </Pressable>
+        {hasSeparator && <View style={styles.separator} />}
+      </View>
+    </SwipeRow>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: "row", minHeight: sizes.listRowHeight },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingStart: sizes.listMargin,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  restoreButton: {
+    justifyContent: "center",
+    paddingStart: spacing.md,
+    paddingEnd: sizes.listMargin,
+  },
+  separator: {
+    position: "absolute",
+    start: sizes.listMargin + sizes.stateIcon + spacing.md,
+    end: 0,
+    bottom: 0,
+    height: sizes.separator,
+    backgroundColor: colors.separator,
+  },
+}));

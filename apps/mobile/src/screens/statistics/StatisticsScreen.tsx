@@ -1,0 +1,49 @@
+import { useFocusEffect } from "expo-router";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Banner } from "@/components/Banner";
+import { EmptyState } from "@/components/EmptyState";
+import { TabScreen } from "@/components/TabScreen";
+import { getStreaks, hasCompletions } from "@/lib/statistics/metrics";
+import { selectTip } from "@/lib/tips/tips";
+import { useRuntime } from "@/runtime/runtime-context";
+import { TipCard } from "@/screens/tips/TipCard";
+
+import { CompletionsCard } from "./CompletionsCard";
+import { OpenTaskCards } from "./OpenTaskCards";
+import { StreakCard } from "./StreakCard";
+
+export function StatisticsScreen(): ReactElement {
+  const { clock, statistics, tips } = useRuntime();
+  const today = useStore(clock, (state) => state.today);
+  const { dailyStats, hasRebuildFailed } = useStore(statistics.store);
+  const tip = useStore(tips.store, selectTip);
+  useFocusEffect(tips.rotateTip);
+
+  return (
+    <TabScreen title="Statistics">
+      {hasRebuildFailed && (
+        <Banner
+          action={{ label: "Try again", onPress: statistics.rebuildCache }}
+          icon="alert-circle-outline"
+          message="History couldn’t be read, so these numbers may be off."
+        />
+      )}
+      {hasCompletions(dailyStats) ? (
+        <>
+          <StreakCard {...getStreaks(dailyStats, today)} />
+          <CompletionsCard dailyStats={dailyStats} today={today} />
+          <OpenTaskCards />
+        </>
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          message="Swipe a task all the way right, and your first streak begins."
+          title="Complete a task to see stats"
+        />
+      )}
+      <TipCard tip={tip} />
+    </TabScreen>
+  );
+}
