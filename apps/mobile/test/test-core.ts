@@ -1,4 +1,5 @@
 import { openCore, type AppCore } from "@/lib/core";
+import type { TasksState } from "@/lib/tasks/commit";
 import type { Task } from "@/lib/tasks/model";
 
 import { buildTask, type TaskSeed } from "./factories";
@@ -29,4 +30,9 @@ export function seedTasks(core: AppCore, seeds: TaskSeed[]): Task[] {
 
 export function listActiveTitles(core: AppCore): string[] {
   return core.tasks.store.getState().orderedTasks.map((task) => task.title);
+}
+
+export async function readAllRecords(core: AppCore): Promise<TasksState> {
+  await core.tasks.loadArchive();
+  return core.tasks.store.getState();
 }

@@ -6,6 +6,7 @@ import { StorageReadError } from "./storage-read-error";
 export const STORAGE_FORMAT_VERSION = 1;
 export const KEY_PREFIX = "offhand:";
 export const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
+const CHUNK_KEY_PATTERN = new RegExp(`^${KEY_PREFIX}(.+)@(\\d+)\\.(\\d+)$`);
 
 // iOS keeps a longer value in a file of its own and replaces that file atomically. A value that
 // shrinks below this length loses its file before the new value is saved.
@@ -50,6 +51,13 @@ export function writeManifest(storage: KeyValueStorage, manifest: Manifest): Pro
 
 export function getChunkKey(name: string, generation: number, chunkIndex: number): string {
   return `${KEY_PREFIX}${name}@${generation}.${chunkIndex}`;
+}
+
+export function parseChunkKey(
+  key: string,
+): { name: string; generation: number; chunkIndex: number } | null {
+  const [, name, generation, chunkIndex] = CHUNK_KEY_PATTERN.exec(key) ?? [];
+  return name ? { name, generation: Number(generation), chunkIndex: Number(chunkIndex) } : null;
 }
 
 /** Lists the keys that hold document `name`, in order; none if the document does not exist. */

@@ -21,16 +21,23 @@ export function truncateText(text: string, maxLength: number): string {
   return [...text.slice(0, maxLength * 2)].slice(0, maxLength).join("");
 }
 
-export function assertWithinLimits(task: Pick<Task, "title" | "note" | "subtasks">): void {
+type LimitedFields = Pick<Task, "title" | "note" | "subtasks">;
+
+/** Returns the message for the first limit that `task` exceeds, or `null`. */
+export function findLimitViolation(task: LimitedFields): string | null {
   if (exceedsLength(task.title, MAX_TITLE_LENGTH)) {
-    throw new LimitError(`A title can have up to ${MAX_TITLE_LENGTH} characters.`);
+    return `A title can have up to ${MAX_TITLE_LENGTH} characters.`;
   }
   if (exceedsLength(task.note ?? "", MAX_NOTE_LENGTH)) {
-    throw new LimitError(
-      `A note can have up to ${MAX_NOTE_LENGTH.toLocaleString("en")} characters.`,
-    );
+    return `A note can have up to ${MAX_NOTE_LENGTH.toLocaleString("en")} characters.`;
   }
   if (task.subtasks.some((subtask) => exceedsLength(subtask.title, MAX_TITLE_LENGTH))) {
-    throw new LimitError(`A subtask can have up to ${MAX_TITLE_LENGTH} characters.`);
+    return `A subtask can have up to ${MAX_TITLE_LENGTH} characters.`;
   }
+  return null;
+}
+
+export function assertWithinLimits(task: LimitedFields): void {
+  const message = findLimitViolation(task);
+  if (message) throw new LimitError(message);
 }

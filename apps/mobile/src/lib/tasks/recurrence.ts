@@ -30,6 +30,13 @@ export function getNextOccurrence(
   return joinDateTime(date, getTimePart(rule.anchorAt));
 }
 
+/** Returns the date-only `dueAt` of a new series: the first matching day from `startDate` on. */
+export function getFirstOccurrence(pattern: RepeatPattern, startDate: LocalDate): LocalDateTime {
+  const anchorAt = joinDateTime(startDate);
+  const previousDate = addToDate(startDate, -1, "day");
+  return getNextOccurrence({ ...pattern, interval: 1, anchorAt }, previousDate) ?? anchorAt;
+}
+
 function findNextDate(rule: AnchoredPattern, afterDate: LocalDate): LocalDate {
   const anchorDate = getDatePart(rule.anchorAt);
   const unit = FREQUENCY_UNITS[rule.freq];

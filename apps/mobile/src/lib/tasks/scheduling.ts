@@ -9,7 +9,7 @@ import {
 import { deriveId } from "../ids";
 import type { RepeatCadence, RepeatPattern, Task } from "./model";
 import { getTimeSortIndex } from "./ordering";
-import { getNextOccurrence } from "./recurrence";
+import { getFirstOccurrence } from "./recurrence";
 
 export type DeferPreset = DateUnit | "someday";
 
@@ -54,9 +54,7 @@ export function setRepeatPattern(
   if (!pattern) return { ...task, repeatRule: null };
   if (task.dueAt) return applyPattern(task, pattern, task.dueAt);
 
-  const anchorAt = joinDateTime(today);
-  const yesterday = addToDate(today, -1, "day");
-  const dueAt = getNextOccurrence({ ...pattern, interval: 1, anchorAt }, yesterday) ?? anchorAt;
+  const dueAt = getFirstOccurrence(pattern, today);
   return applyPattern(setDueAt(task, dueAt, false), pattern, dueAt);
 }
 

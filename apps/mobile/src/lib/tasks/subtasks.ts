@@ -1,5 +1,6 @@
 import { LimitError, MAX_SUBTASK_COUNT } from "./limits";
 import type { Subtask, Task } from "./model";
+import { compareStrings } from "./ordering";
 import { normalizeTitle } from "./text";
 
 /** Appends a subtask. A blank `text` adds nothing. */
@@ -30,4 +31,10 @@ export function updateSubtask(
 
 export function deleteSubtask(task: Task, subtaskId: string): Task {
   return { ...task, subtasks: task.subtasks.filter((subtask) => subtask.id !== subtaskId) };
+}
+
+export function sortSubtasks(subtasks: Iterable<Subtask>): Subtask[] {
+  return [...subtasks].sort(
+    (first, second) => first.order - second.order || compareStrings(first.id, second.id),
+  );
 }

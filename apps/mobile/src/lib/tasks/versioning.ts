@@ -1,7 +1,7 @@
 import type { Instant } from "../dates/local-date";
 import type { Task, TaskChange, TaskRecord, Tombstone } from "./model";
 
-type VersionedRecord = { id: string; updatedAt: Instant };
+export type VersionedRecord = { id: string; updatedAt: Instant };
 
 /** Computes a changed record's timestamp from its previous one, if it has any. */
 export type TimestampSource = (previous: Instant | undefined) => Instant;

@@ -1,0 +1,83 @@
+import { getDatePart, getTimePart, toLocalDate } from "../dates/local-date";
+import { deriveId } from "../ids";
+import { MAX_SUBTASK_COUNT } from "../tasks/limits";
+import { createTask, type Task } from "../tasks/model";
+import { isOpen } from "../tasks/queries";
+import { deferTask, setDueAt, setRepeatPattern } from "../tasks/scheduling";
+import { fitTitle, joinNote, normalizeTitle, shortenTitle } from "../tasks/text";
+import { formatRecurrenceRule } from "./formats/recurrence-rule";
+import type { ImportContents } from "./import-contents";
+import { createLabelledNote, type ImportedItem } from "./imported-item";
+import { validateTasks } from "./validate-tasks";
+
+export function convertItems(formatName: string, items: ImportedItem[], now: Date): ImportContents {
+  const identityCounts = new Map<string, number>();
+  const tasks = items.map((item, index) => {
+    // Identical entries in one file are separate tasks.
+    const duplicateIndex = identityCounts.get(item.identity) ?? 0;
+    identityCounts.set(item.identity, duplicateIndex + 1);
+    const ownId = duplicateIndex === 0 ? item.id : undefined;
+    const id = ownId || deriveId("import", formatName, item.identity, duplicateIndex);
+    return convertItem(item, id, index, now);
+  });
+  return { formatName, isBackup: false, people: [], settings: {}, ...validateTasks(tasks) };
+}
+
+function convertItem(item: ImportedItem, id: string, sortIndex: number, now: Date): Task {
+  const descendants = listDescendants(item);
+  const subtaskItems = descendants
+    .filter((child) => normalizeTitle(child.title))
+    .slice(0, MAX_SUBTASK_COUNT);
+  const childNotes = descendants.map((child) => describeChild(child, subtaskItems.includes(child)));
+
+  const task = createTask(
+    {
+      id,
+      ...fitTitle(item.title, joinNote([...item.notes, ...childNotes])),
+      sortIndex,
+      createdAt: (item.createdAt ?? now).toISOString(),
+      subtasks: subtaskItems.map((child, order) => ({
+        id: deriveId("subtask", id, order),
+        title: shortenTitle(normalizeTitle(child.title)),
+        done: child.isCompleted ?? false,
+        order,
+        updatedAt: now.toISOString(),
+      })),
+    },
+    now,
+  );
+  const plannedTask = applyPlan(task, item, now);
+  if (!item.isCompleted || !isOpen(plannedTask)) return plannedTask;
+  return {
+    ...plannedTask,
+    state: "archived",
+    previousState: plannedTask.state,
+    completedAt: (item.completedAt ?? item.createdAt ?? now).toISOString(),
+  };
+}
+
+function applyPlan(task: Task, item: ImportedItem, now: Date): Task {
+  const today = toLocalDate(now);
+  let planned = item.due ? setDueAt(task, item.due.dueAt, item.due.hasTime) : task;
+  if (item.repeat) planned = setRepeatPattern(planned, item.repeat, today);
+  if (item.isSomeday && !item.due) planned = deferTask(planned, "someday", today);
+  return { ...planned, reminderOn: planned.dueAt !== null && (item.reminderOn ?? false) };
+}
+
+function listDescendants(item: ImportedItem): ImportedItem[] {
+  return item.children.flatMap((child) => [child, ...listDescendants(child)]);
+}
+
+/** Returns what a subtask cannot hold of `child`, as a paragraph for the task's note. */
+function describeChild(child: ImportedItem, isSubtask: boolean): string {
+  const title = normalizeTitle(child.title);
+  const { due, repeat } = child;
+  const dueText = due && `${getDatePart(due.dueAt)} ${due.hasTime ? getTimePart(due.dueAt) : ""}`;
+  const details = [
+    ...child.notes,
+    createLabelledNote("Due", dueText?.trim() ?? ""),
+    createLabelledNote("Repeat", repeat ? formatRecurrenceRule(repeat) : ""),
+  ].filter(Boolean);
+  if (details.length > 0) return `${title || "Subtask"}: ${details.join("\n")}`;
+  return isSubtask && shortenTitle(title) === title ? "" : title;
+}

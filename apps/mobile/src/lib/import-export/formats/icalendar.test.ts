@@ -1,0 +1,43 @@
+import { readTestFile } from "../../../../test/import-files";
+
+async function readTodos(...todos: string[][]) {
+  const components = todos.flatMap((lines) => ["BEGIN:VTODO", ...lines, "END:VTODO"]);
+  const text = ["BEGIN:VCALENDAR", ...components, "END:VCALENDAR"].join("\r\n");
+  return (await readTestFile("tasks.ics", text)).tasks;
+}
+
+test.each([
+  ["DUE;VALUE=DATE:20270201", { dueAt: "2027-02-01T00:00", hasTime: false }],
+  ["DUE:20270201T140000", { dueAt: "2027-02-01T14:00", hasTime: true }],
+  ["DUE:20270201T140000Z", { dueAt: "2027-02-01T09:00", hasTime: true }],
+  ["DUE;TZID=America/Chicago:20270201T140000", { dueAt: "2027-02-01T15:00", hasTime: true }],
+])("%s is converted for a device in New York", async (dueLine, expected) => {
+  expect(await readTodos(["SUMMARY:Mow", dueLine])).toMatchObject([expected]);
+});
+
+test("an alarm turns the reminder on without becoming the note", async () => {
+  const alarm = ["BEGIN:VALARM", "DESCRIPTION:Alarm", "TRIGGER:PT0S", "END:VALARM"];
+  expect(await readTodos(["SUMMARY:Mow", "DUE:20270201T140000", ...alarm])).toMatchObject([{ reminderOn: true, note: null }]);
+});
+
+test.each([
+  ["FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,FR", { freq: "weekly", interval: 2, weekdays: [1, 5] }],
+  ["FREQ=DAILY;UNTIL=20270301", { freq: "daily", endsAt: "2027-03-01" }],
+  ["FREQ=MONTHLY;BYMONTHDAY=1", { freq: "monthly" }],
+])("the rule %s becomes a repeat", async (rule, repeatRule) => {
+  expect(await readTodos(["SUMMARY:Mow", "DUE;VALUE=DATE:20270201", `RRULE:${rule}`])).toMatchObject([{ repeatRule }]);
+});
+
+test.each(["FREQ=MONTHLY;BYDAY=-1FR", "FREQ=HOURLY", "FREQ=DAILY;COUNT=3"])("the rule %s goes into the note", async (rule) => {
+  expect(await readTodos(["SUMMARY:Mow", `RRULE:${rule}`])).toMatchObject([{ repeatRule: null, note: `Repeat: ${rule}` }]);
+});
+
+test("a related task becomes a subtask", async () => {
+  expect(await readTodos(["UID:1", "SUMMARY:Mow"], ["SUMMARY:Fuel", "RELATED-TO:1"])).toMatchObject([{ subtasks: [{ title: "Fuel" }] }]);
+});
+
+test("a completed task goes to History with its completion time", async () => {
+  expect(await readTodos(["SUMMARY:Mow", "STATUS:COMPLETED", "COMPLETED:20261201T100000Z"])).toMatchObject([
+    { state: "archived", completedAt: "2026-12-01T10:00:00.000Z" },
+  ]);
+});

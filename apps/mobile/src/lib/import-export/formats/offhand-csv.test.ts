@@ -1,0 +1,42 @@
+import Papa from "papaparse";
+
+import { buildTask } from "../../../../test/factories";
+import { readTestFile } from "../../../../test/import-files";
+import { serializeCsv } from "./offhand-csv";
+
+function getTitleCell(title: string) {
+  return Papa.parse<string[]>(serializeCsv([buildTask({ title })], new Map())).data[1]?.[0];
+}
+
+test("a title with quotes and a comma stays one cell", () => {
+  expect(getTitleCell('Buy "A", B')).toBe('Buy "A", B');
+});
+
+test.each(["=1+1", "+1", "-1", "@home"])("the title %s is marked as text", (title) => {
+  expect(getTitleCell(title)).toBe(`'${title}`);
+});
+
+test.each(["=1+1", "'=1+1", "'quoted'"])("the title %s imports unchanged", async (title) => {
+  const { tasks } = await readTestFile("tasks.csv", serializeCsv([buildTask({ title })], new Map()));
+  expect(tasks[0]?.title).toBe(title);
+});
+
+test("an exported task imports with its id, schedule and subtasks", async () => {
+  const seed = {
+    id: "a",
+    note: "One\nTwo",
+    dueAt: "2027-01-11T09:30",
+    hasTime: true,
+    reminderOn: true,
+    repeatRule: { freq: "weekly" as const, interval: 2, weekdays: [1, 3], endsAt: "2027-06-01" },
+    subtasks: [{ title: "First", done: true }, { title: "Second", done: false }],
+  };
+  const { tasks } = await readTestFile("tasks.csv", serializeCsv([buildTask(seed)], new Map()));
+  expect(tasks).toMatchObject([seed]);
+});
+
+test("a date that a spreadsheet made ambiguous is refused with its row", async () => {
+  await expect(readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,scheduled,1/2/2027,")).rejects.toThrow(
+    "Row 2 has “1/2/2027” under Due date. Write it like “2027-03-05”.",
+  );
+});

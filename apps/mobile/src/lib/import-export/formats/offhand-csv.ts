@@ -1,0 +1,112 @@
+import Papa from "papaparse";
+
+import { getDatePart, getTimePart, joinDateTime } from "../../dates/local-date";
+import { localDateSchema, localTimeSchema } from "../../dates/schemas";
+import { taskSchema, type Person, type Task, type TaskState } from "../../tasks/model";
+import { createLabelledNote, type ImportedDue, type ImportedItem } from "../imported-item";
+import type { CsvFormat, CsvRow } from "./csv-table";
+import { formatRecurrenceRule, readRecurrenceRule } from "./recurrence-rule";
+import { parseTimestamp } from "./timestamps";
+
+const COLUMNS = [
+  "Title",
+  "Note",
+  "Status",
+  "Due date",
+  "Due time",
+  "Reminder",
+  "Repeat",
+  "Delegated to",
+  "Subtasks",
+  "Created",
+  "Completed",
+  "Id",
+] as const;
+
+// Excel reads a CSV file as UTF-8 only if it starts with this mark.
+const BYTE_ORDER_MARK = "\uFEFF";
+
+// A cell that a spreadsheet would evaluate gets an apostrophe in front. So does one that already
+// looks escaped, which keeps the escape reversible.
+const FORMULA_PATTERN = /^'*\s*[=+\-@]/;
+const SUBTASK_PATTERN = /^(?:\[([ xX])\] )?(.*)$/s;
+
+export function serializeCsv(tasks: Task[], people: ReadonlyMap<string, Person>): string {
+  const data = tasks.map(
+    (task): Record<(typeof COLUMNS)[number], string | null | undefined> => ({
+      Title: task.title,
+      Note: task.note,
+      Status: task.state,
+      "Due date": task.dueAt && getDatePart(task.dueAt),
+      "Due time": task.dueAt && task.hasTime ? getTimePart(task.dueAt) : null,
+      Reminder: task.reminderOn ? "yes" : "no",
+      Repeat: task.repeatRule && formatRecurrenceRule(task.repeatRule),
+      "Delegated to": people.get(task.delegateId ?? "")?.displayName,
+      Subtasks: task.subtasks.map(({ done, title }) => `[${done ? "x" : " "}] ${title}`).join("\n"),
+      Created: task.createdAt,
+      Completed: task.completedAt,
+      Id: task.id,
+    }),
+  );
+  const csv = Papa.unparse({ fields: [...COLUMNS], data }, { escapeFormulae: FORMULA_PATTERN });
+  return BYTE_ORDER_MARK + csv;
+}
+
+export const offhandCsv: CsvFormat = {
+  name: "Offhand CSV",
+  requiredColumns: ["Title", "Status", "Due date", "Due time"],
+  parseRows: (rows) => rows.map(parseRow),
+};
+
+function parseRow(row: CsvRow): ImportedItem {
+  const id = row.getCell("Id");
+  const title = getText(row, "Title");
+  const state = row.parseCell("Status", parseState, "collected");
+  const due = parseDue(row);
+  const { repeat, repeatNote } = readRecurrenceRule(row.getCell("Repeat"), due);
+  const delegateNote = createLabelledNote("Delegated to", getText(row, "Delegated to"));
+  return {
+    id,
+    identity: id || title,
+    title,
+    notes: [getText(row, "Note"), repeatNote, delegateNote],
+    due,
+    repeat,
+    reminderOn: /^(yes|y|true|1)$/i.test(row.getCell("Reminder")),
+    isSomeday: state === "someday",
+    isCompleted: state === "done" || state === "archived",
+    createdAt: row.parseCell("Created", parseTimestamp, "2027-03-05 14:30"),
+    completedAt: row.parseCell("Completed", parseTimestamp, "2027-03-05 14:30"),
+    children: row.getCell("Subtasks").split("\n").filter(Boolean).map(parseSubtask),
+  };
+}
+
+function getText(row: CsvRow, column: string): string {
+  const text = row.getCell(column);
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
+
+function parseState(text: string): TaskState | null {
+  return taskSchema.shape.state.safeParse(text.toLowerCase()).data ?? null;
+}
+
+function parseDue(row: CsvRow): ImportedDue | undefined {
+  const date = row.parseCell("Due date", parseDate, "2027-03-05");
+  const time = row.parseCell("Due time", parseTime, "14:30");
+  return date ? { dueAt: joinDateTime(date, time), hasTime: time !== undefined } : undefined;
+}
+
+function parseDate(text: string): string | null {
+  return localDateSchema.safeParse(text.replace(/[T ]00:00(:00)?$/, "")).data ?? null;
+}
+
+function parseTime(text: string): string | null {
+  const [, time = ""] = /^(\d{1,2}:\d\d)(?::\d\d)?$/.exec(text) ?? [];
+  return localTimeSchema.safeParse(time.padStart(5, "0")).data ?? null;
+}
+
+function parseSubtask(line: string): ImportedItem {
+  const [, checkMark, title = ""] = SUBTASK_PATTERN.exec(line) ?? [];
+  const isCompleted = checkMark?.toLowerCase() === "x";
+  return { identity: title, title, isCompleted, notes: [], children: [] };
+}

@@ -1,0 +1,67 @@
+import ICAL from "ical.js";
+
+import { getDatePart, toLocalDate } from "../../dates/local-date";
+import { repeatRuleSchema, type RepeatPattern } from "../../tasks/model";
+import { createLabelledNote, type ImportedDue } from "../imported-item";
+
+const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+
+const patternSchema = repeatRuleSchema.pick({
+  freq: true,
+  interval: true,
+  weekdays: true,
+  endsAt: true,
+});
+
+/** Writes `pattern` as an iCalendar RRULE value. */
+export function formatRecurrenceRule({ freq, interval, weekdays, endsAt }: RepeatPattern): string {
+  return [
+    `FREQ=${freq.toUpperCase()}`,
+    interval > 1 && `INTERVAL=${interval}`,
+    weekdays?.length && `BYDAY=${weekdays.map((weekday) => WEEKDAY_CODES[weekday]).join(",")}`,
+    endsAt && `UNTIL=${endsAt.replaceAll("-", "")}`,
+  ]
+    .filter(Boolean)
+    .join(";");
+}
+
+/** Reads an RRULE value. One that Offhand cannot express becomes a note paragraph instead. */
+export function readRecurrenceRule(
+  text: string,
+  due: ImportedDue | undefined,
+): { repeat?: RepeatPattern; repeatNote: string } {
+  const repeat = text ? parsePattern(text, due) : undefined;
+  return { repeat, repeatNote: repeat ? "" : createLabelledNote("Repeat", text) };
+}
+
+function parsePattern(text: string, due: ImportedDue | undefined): RepeatPattern | undefined {
+  const ruleText = text.toUpperCase().replace(/^RRULE:/, "");
+  if (!ruleText.split(";").every((part) => isSupportedPart(part, ruleText, due))) return undefined;
+  try {
+    const { freq, interval, parts, until } = ICAL.Recur.fromString(ruleText);
+    return patternSchema.parse({
+      freq: freq.toLowerCase(),
+      interval,
+      weekdays: parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code)) ?? null,
+      endsAt: until ? toLocalDate(until.toJSDate()) : null,
+    });
+  } catch {
+    return undefined;
+  }
+}
+
+/** A day or month part is supported only where it restates the due date. */
+function isSupportedPart(part: string, ruleText: string, due: ImportedDue | undefined): boolean {
+  const [name = "", value] = part.split("=");
+  const [, dueMonth, dueDay] = getDatePart(due?.dueAt ?? "").split("-").map(Number);
+  switch (name) {
+    case "BYDAY":
+      return ruleText.includes("FREQ=WEEKLY");
+    case "BYMONTHDAY":
+      return /FREQ=(MONTHLY|YEARLY)/.test(ruleText) && Number(value) === dueDay;
+    case "BYMONTH":
+      return ruleText.includes("FREQ=YEARLY") && Number(value) === dueMonth;
+    default:
+      return ["", "FREQ", "INTERVAL", "UNTIL", "WKST"].includes(name);
+  }
+}

@@ -1,0 +1,52 @@
+import { createLabelledNote, type ImportedItem } from "../imported-item";
+import type { CsvFormat, CsvRow } from "./csv-table";
+import { parseTodoistDate } from "./todoist-date";
+
+const ROW_TYPES = ["task", "note", "section", "meta"];
+
+export const todoistCsv: CsvFormat = {
+  name: "Todoist",
+  requiredColumns: ["TYPE", "CONTENT"],
+  parseRows,
+};
+
+function parseRows(rows: CsvRow[], now: Date): ImportedItem[] {
+  const rootItems: ImportedItem[] = [];
+  let previousItem: ImportedItem | undefined;
+
+  for (const row of rows) {
+    const rowType = row.parseCell("TYPE", parseRowType, "task") ?? "task";
+    if (rowType === "section" || rowType === "meta") continue;
+    if (rowType === "note" && previousItem) {
+      previousItem.notes.push(row.getCell("CONTENT"));
+      continue;
+    }
+    previousItem = parseTaskRow(row, now);
+    const parent = Number(row.getCell("INDENT")) > 1 ? rootItems.at(-1) : undefined;
+    (parent?.children ?? rootItems).push(previousItem);
+  }
+  return rootItems;
+}
+
+function parseRowType(text: string): string | null {
+  return ROW_TYPES.find((rowType) => rowType === text.toLowerCase()) ?? null;
+}
+
+function parseTaskRow(row: CsvRow, now: Date): ImportedItem {
+  const title = row.getCell("CONTENT");
+  const description = row.getCell("DESCRIPTION");
+  const dateText = row.getCell("DATE");
+  const plan = dateText ? parseTodoistDate(dateText, now) : null;
+  return {
+    identity: JSON.stringify([title, description, dateText]),
+    title,
+    notes: [
+      description,
+      plan ? "" : createLabelledNote("Date", dateText),
+      createLabelledNote("Deadline", row.getCell("DEADLINE")),
+    ],
+    ...plan,
+    reminderOn: plan?.due.hasTime,
+    children: [],
+  };
+}

@@ -1,0 +1,74 @@
+import { casual, type ParsedResult } from "chrono-node/en";
+
+import {
+  getDatePart,
+  getTimePart,
+  joinDateTime,
+  toLocalDate,
+  toLocalDateTime,
+  type LocalTime,
+} from "../../dates/local-date";
+import type { RepeatCadence, RepeatPattern } from "../../tasks/model";
+import { FREQUENCY_UNITS, getFirstOccurrence } from "../../tasks/recurrence";
+import type { ImportedDue } from "../imported-item";
+
+type TodoistPlan = { due: ImportedDue; repeat?: RepeatPattern };
+
+const WEEKDAY_NAMES = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
+const WORKDAYS = [1, 2, 3, 4, 5];
+
+// 01/02/2027 is January or February, depending on who wrote it.
+const AMBIGUOUS_DATE_PATTERN = /(^|\s)(0?[1-9]|1[0-2])[./-](0?[1-9]|1[0-2])(?!\d)/;
+
+/** Reads Todoist's free-text DATE. Returns `null` unless all of `text` is understood. */
+export function parseTodoistDate(text: string, now: Date): TodoistPlan | null {
+  const [cadenceText = "", timeText] = text.toLowerCase().split(/ (?:at|@) (.*)/);
+  const cadence = parseCadence(cadenceText);
+  if (!cadence) return parseSingleDate(text, now);
+
+  const time = timeText === undefined ? undefined : parseTime(timeText, now);
+  if (time === null) return null;
+  const repeat = { ...cadence, endsAt: null };
+  const date = getDatePart(getFirstOccurrence(repeat, toLocalDate(now)));
+  return { due: { dueAt: joinDateTime(date, time), hasTime: time !== undefined }, repeat };
+}
+
+function parseSingleDate(text: string, now: Date): TodoistPlan | null {
+  const components = AMBIGUOUS_DATE_PATTERN.test(text) ? null : parseWholeText(text, now);
+  if (!components) return null;
+  const hasTime = components.isCertain("hour");
+  const dateTime = toLocalDateTime(components.date());
+  return { due: { dueAt: hasTime ? dateTime : joinDateTime(getDatePart(dateTime)), hasTime } };
+}
+
+function parseTime(text: string, now: Date): LocalTime | null {
+  const components = parseWholeText(`at ${text}`, now);
+  const isOnlyTime = components?.isCertain("hour") && !components.isCertain("day");
+  return components && isOnlyTime ? getTimePart(toLocalDateTime(components.date())) : null;
+}
+
+function parseWholeText(text: string, now: Date): ParsedResult["start"] | null {
+  const [result] = casual.parse(text, now);
+  return result?.text === text && !result.end ? result.start : null;
+}
+
+function parseCadence(text: string): RepeatCadence | null {
+  const [, count, period] = /^every!? (?:(other|[1-9]\d?) )?(.+)$/.exec(text) ?? [];
+  const interval = count === "other" ? 2 : Number(count ?? 1);
+  const freq = (Object.keys(FREQUENCY_UNITS) as RepeatCadence["freq"][]).find(
+    (candidate) => text === candidate || period?.replace(/s$/, "") === FREQUENCY_UNITS[candidate],
+  );
+  if (freq) return { freq, interval, weekdays: null };
+
+  // "every 3 workdays" and "every 2 monday" do not count weeks.
+  if (!period || (count && count !== "other")) return null;
+  if (/^(week|work)day$/.test(period)) {
+    return count ? null : { freq: "weekly", interval, weekdays: WORKDAYS };
+  }
+  const weekdays = period.split(/\s*,\s*| and /).map(parseWeekday);
+  return weekdays.includes(-1) ? null : { freq: "weekly", interval, weekdays };
+}
+
+function parseWeekday(word: string): number {
+  return word.length < 3 ? -1 : WEEKDAY_NAMES.findIndex((name) => name.startsWith(word));
+}
