@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./browser-defaults";
 
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";

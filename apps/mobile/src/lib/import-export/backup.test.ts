@@ -3,7 +3,12 @@ import fc from "fast-check";
 import { buildPerson, buildTask } from "../../../test/factories";
 import { readTestFile } from "../../../test/import-files";
 import { applyRandomAction, randomActions } from "../../../test/random-actions";
-import { listActiveTitles, openTestCore, readAllRecords, relaunchTestCore } from "../../../test/test-core";
+import {
+  listActiveTitles,
+  openTestCore,
+  readAllRecords,
+  relaunchTestCore,
+} from "../../../test/test-core";
 import type { AppCore } from "../core";
 import { MANIFEST_KEY } from "../storage/manifest";
 import { serializeBackup } from "./backup";
@@ -37,7 +42,11 @@ test("a second import of the same file adds nothing", async () => {
   const contents = await exportAndRead(await openTestCore([{}, { state: "archived" }]));
   const target = await openTestCore();
   await applyImport(target, contents);
-  expect(await previewImport(await relaunchTestCore(target), contents)).toEqual({ addedCount: 0, updatedCount: 0, unchangedCount: 2 });
+  expect(await previewImport(await relaunchTestCore(target), contents)).toEqual({
+    addedCount: 0,
+    updatedCount: 0,
+    unchangedCount: 2,
+  });
 });
 
 test("an import keeps the tasks that are not in the file", async () => {
@@ -60,7 +69,10 @@ test("a later title from the file and a local subtask are both kept", async () =
   source.taskActions.renameTask("a", "New");
   target.taskActions.addSubtask("a", "Local step");
   await applyImport(target, await exportAndRead(source));
-  expect(target.tasks.getTask("a")).toMatchObject({ title: "New", subtasks: [{ title: "Local step" }] });
+  expect(target.tasks.getTask("a")).toMatchObject({
+    title: "New",
+    subtasks: [{ title: "Local step" }],
+  });
 });
 
 test("a task deleted since the backup returns, stamped later than its tombstone", async () => {
@@ -78,11 +90,17 @@ test("an import sets only the settings that still have their default", async () 
   const target = await openTestCore();
   target.settings.setState({ nagMinutes: 60 });
   await applyImport(target, await exportAndRead(source));
-  expect(target.settings.getState()).toMatchObject({ nagMinutes: 60, defaultReminderTime: "07:00" });
+  expect(target.settings.getState()).toMatchObject({
+    nagMinutes: 60,
+    defaultReminderTime: "07:00",
+  });
 });
 
 test("a damaged task is skipped by name and the rest is read", async () => {
-  const tasks = [buildTask({ title: "Good" }), buildTask({ title: "Bad", dueAt: "2027-02-31T00:00" })];
+  const tasks = [
+    buildTask({ title: "Good" }),
+    buildTask({ title: "Bad", dueAt: "2027-02-31T00:00" }),
+  ];
   const text = serializeBackup({ tasks, people: [], settings: {} }, new Date());
   expect(await readTestFile("backup.json", text)).toMatchObject({
     tasks: [{ title: "Good" }],

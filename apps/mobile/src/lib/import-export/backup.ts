@@ -41,7 +41,8 @@ export function parseBackup(text: string): ImportContents {
   const { tasks, skippedItems } = validateTasks(body.tasks);
   const people = body.people.flatMap((value, index) => {
     const person = personSchema.safeParse(value).data;
-    if (!person) skippedItems.push({ label: `Person ${index + 1}`, reason: "Its entry is damaged." });
+    if (!person)
+      skippedItems.push({ label: `Person ${index + 1}`, reason: "Its entry is damaged." });
     return person ?? [];
   });
 

@@ -18,4 +18,3 @@ export function assertItemCount(itemCount: number): void {
     `This file has more than ${MAX_ITEM_COUNT.toLocaleString("en")} entries. Split it and import each part.`,
   );
 }
-

@@ -14,7 +14,10 @@ export type ImportCounts = { addedCount: number; updatedCount: number; unchanged
 type Tombstones = ReadonlyMap<string, Tombstone>;
 
 /** Counts what `applyImport` would do. */
-export async function previewImport(core: AppCore, contents: ImportContents): Promise<ImportCounts> {
+export async function previewImport(
+  core: AppCore,
+  contents: ImportContents,
+): Promise<ImportCounts> {
   await core.tasks.loadArchive();
   const tasks = [...indexById(contents.tasks).values()];
   const savedTasks = listTasksToSave(core.tasks, tasks, contents.isBackup);
@@ -74,7 +77,9 @@ function supersedeTombstones(task: Task, tombstones: Tombstones, now: Date): Tas
 /** Takes the records that were edited later than their local version; `null` if there is none. */
 function mergeTask(local: Task, imported: Task, tombstones: Tombstones): Task | null {
   function isLater(record: VersionedRecord, localRecord?: VersionedRecord | null): boolean {
-    return record.updatedAt > (localRecord?.updatedAt ?? tombstones.get(record.id)?.deletedAt ?? "");
+    return (
+      record.updatedAt > (localRecord?.updatedAt ?? tombstones.get(record.id)?.deletedAt ?? "")
+    );
   }
 
   const localSubtasks = indexById(local.subtasks);
@@ -91,7 +96,10 @@ function mergeTask(local: Task, imported: Task, tombstones: Tombstones): Task | 
   };
 }
 
-function selectLater<Value extends VersionedRecord>(local: Value | undefined, imported: Value): Value {
+function selectLater<Value extends VersionedRecord>(
+  local: Value | undefined,
+  imported: Value,
+): Value {
   return local && local.updatedAt >= imported.updatedAt ? local : imported;
 }
 

@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   defaultReminderTime: localTimeSchema,
   iCloudOn: z.boolean(),
   lastTipShownOn: localDateSchema.nullable(),
+  collapsedSections: z.array(z.string()),
+  hasSeenSwipeHint: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -24,6 +26,8 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultReminderTime: "09:00",
   iCloudOn: true,
   lastTipShownOn: null,
+  collapsedSections: [],
+  hasSeenSwipeHint: false,
 };
 
 export function openSettings(database: Database): Promise<SettingsStore> {

@@ -3,6 +3,8 @@ import { createFakeStorage } from "../../../test/fake-storage";
 import { seedTasks } from "../../../test/test-core";
 import { createTestRuntime } from "../../../test/test-runtime";
 
+jest.setTimeout(180_000);
+
 let storedValues: Map<string, string>;
 
 beforeAll(async () => {

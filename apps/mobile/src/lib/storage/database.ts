@@ -12,8 +12,12 @@ const PARTITIONS_PER_READ = 32;
 
 export type StoredRecord = { id: string };
 
-/** Maps a record id to the record's new value, or to `null` for a deletion. */
-type RecordChanges = Map<string, StoredRecord | null>;
+type PartitionChanges = {
+  /** Whether `records` apply to an empty partition instead of the stored one. */
+  isCleared: boolean;
+  /** Maps a record id to the record's new value, or to `null` for a deletion. */
+  records: Map<string, StoredRecord | null>;
+};
 
 /**
  * Records in named partitions. A change rewrites its whole partition, so spread a large
@@ -26,6 +30,8 @@ export type Database = {
   readRecords<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]>;
   putRecord<Value extends StoredRecord>(partition: string, record: Value): void;
   deleteRecord(partition: string, id: string): void;
+  /** Deletes the partitions that `readRecords(path)` covers, even unreadable ones. */
+  deletePartitions(path: string): void;
   /** Resolves once every earlier change is saved. Rejects if the write fails; it is retried. */
   flushWrites(): Promise<void>;
   stopRetrying(): void;
@@ -35,18 +41,25 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
   const documents = await wrapReadErrors("the manifest", () => openDocumentStore(storage));
   const status = createStore(() => ({ hasWriteFailed: false }));
   const enqueue = createSerialQueue();
-  let pendingChanges = new Map<string, RecordChanges>();
+  const partitionNames = new Set(documents.listNames());
+  let pendingChanges = new Map<string, PartitionChanges>();
   let isFlushQueued = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function listPartitions(path: string): string[] {
+    return [...partitionNames].filter((name) => `${name}/`.startsWith(`${path}/`));
+  }
+
   async function readPartitions(
     partitions: string[],
-    changes: Map<string, RecordChanges>,
+    changes: Map<string, PartitionChanges>,
   ): Promise<Map<string, StoredRecord[]>> {
-    const texts = await documents.readDocuments(partitions);
+    const texts = await documents.readDocuments(
+      partitions.filter((partition) => !changes.get(partition)?.isCleared),
+    );
     return new Map(
-      partitions.map((partition, index) => {
-        const records = JSON.parse(texts[index] ?? "[]") as StoredRecord[];
+      partitions.map((partition) => {
+        const records = JSON.parse(texts.get(partition) ?? "[]") as StoredRecord[];
         return [partition, applyChanges(records, changes.get(partition))];
       }),
     );
@@ -54,8 +67,7 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
 
   function readRecords<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]> {
     return wrapReadErrors(`the records of "${path}"`, async () => {
-      const names = await enqueue(async () => [...documents.listNames(), ...pendingChanges.keys()]);
-      const partitions = [...new Set(names)].filter((name) => `${name}/`.startsWith(`${path}/`));
+      const partitions = listPartitions(path);
       const values: Value[] = [];
       while (partitions.length > 0) {
         const batch = partitions.splice(0, PARTITIONS_PER_READ);
@@ -84,8 +96,7 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
       status.setState({ hasWriteFailed: false });
     } catch (error) {
       for (const [partition, failedChanges] of changes) {
-        const newerChanges = pendingChanges.get(partition) ?? [];
-        pendingChanges.set(partition, new Map([...failedChanges, ...newerChanges]));
+        pendingChanges.set(partition, combineChanges(failedChanges, pendingChanges.get(partition)));
       }
       status.setState({ hasWriteFailed: true });
       retryTimer = setTimeout(queueFlush, WRITE_RETRY_DELAY_MS);
@@ -101,14 +112,24 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
   }
 
   function addChange(partition: string, id: string, record: StoredRecord | null): void {
-    const changes: RecordChanges = pendingChanges.get(partition) ?? new Map();
-    pendingChanges.set(partition, changes.set(id, record));
+    const changes = pendingChanges.get(partition) ?? { isCleared: false, records: new Map() };
+    changes.records.set(id, record);
+    pendingChanges.set(partition, changes);
+    partitionNames.add(partition);
+    queueFlush();
+  }
+
+  function deletePartitions(path: string): void {
+    for (const partition of listPartitions(path)) {
+      pendingChanges.set(partition, { isCleared: true, records: new Map() });
+    }
     queueFlush();
   }
 
   return {
     status,
     readRecords,
+    deletePartitions,
     putRecord: (partition, record) => addChange(partition, record.id, record),
     deleteRecord: (partition, id) => addChange(partition, id, null),
     flushWrites: () => enqueue(writePendingChanges),
@@ -116,10 +137,18 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
   };
 }
 
-function applyChanges(records: StoredRecord[], changes: RecordChanges | undefined): StoredRecord[] {
+function applyChanges(
+  records: StoredRecord[],
+  changes: PartitionChanges | undefined,
+): StoredRecord[] {
   if (!changes) return records;
   return [
-    ...records.filter((record) => !changes.has(record.id)),
-    ...[...changes.values()].filter((record) => record !== null),
+    ...records.filter((record) => !changes.records.has(record.id)),
+    ...[...changes.records.values()].filter((record) => record !== null),
   ];
+}
+
+function combineChanges(older: PartitionChanges, newer?: PartitionChanges): PartitionChanges {
+  if (newer?.isCleared) return newer;
+  return { ...older, records: new Map([...older.records, ...(newer?.records ?? [])]) };
 }

@@ -19,8 +19,8 @@ const MAX_CHUNK_LENGTH = 400_000;
  */
 export type DocumentStore = {
   listNames(): string[];
-  /** Returns the texts in the order of `names`, with `null` for a document that does not exist. */
-  readDocuments(names: string[]): Promise<(string | null)[]>;
+  /** Returns the texts by name, with `null` for a document that does not exist. */
+  readDocuments(names: string[]): Promise<Map<string, string | null>>;
   /** Replaces each named document; `null` deletes it. */
   writeDocuments(texts: Map<string, string | null>): Promise<void>;
 };
@@ -46,16 +46,18 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
     return names.flatMap((name) => listChunkKeys(manifest, name));
   }
 
-  async function readDocuments(names: string[]): Promise<(string | null)[]> {
+  async function readDocuments(names: string[]): Promise<Map<string, string | null>> {
     const keys = listKeys(names);
     const chunks = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
     const missingKey = keys.find((key) => !chunks.get(key));
     if (missingKey) throw new Error(`Key ${missingKey} is in the manifest but has no value.`);
 
-    return names.map((name) => {
-      const texts = listChunkKeys(manifest, name).map((key) => chunks.get(key));
-      return texts.length > 0 ? texts.join("") : null;
-    });
+    return new Map(
+      names.map((name) => {
+        const texts = listChunkKeys(manifest, name).map((key) => chunks.get(key));
+        return [name, texts.length > 0 ? texts.join("") : null];
+      }),
+    );
   }
 
   async function writeDocuments(texts: Map<string, string | null>): Promise<void> {

@@ -1,5 +1,6 @@
+import { mergeIntoOrder } from "../merge-into-order";
 import type { Person, Task, TaskChange, Tombstone } from "./model";
-import { createTaskComparator, mergeIntoOrder } from "./ordering";
+import { createTaskComparator } from "./ordering";
 
 export type CommitOrigin = "user" | "share" | "sync" | "import";
 

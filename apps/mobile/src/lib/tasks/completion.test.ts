@@ -32,7 +32,10 @@ test("a monthly task completed early moves to the next month", () => {
 });
 
 test("subtasks reset on the next occurrence and stay checked on the done copy", () => {
-  const subtasks = [{ title: "A", done: true }, { title: "B", done: true }];
+  const subtasks = [
+    { title: "A", done: true },
+    { title: "B", done: true },
+  ];
   expect(completeTask(buildDailyTask({ subtasks }), NOW)).toMatchObject([
     { subtasks: [{ done: false }, { done: false }] },
     { subtasks: [{ done: true }, { done: true }] },
@@ -65,7 +68,11 @@ test("consecutive occurrences give different done copy ids", () => {
 
 test("restoring returns a task to its previous state", () => {
   const [doneTask] = completeTask(buildTask({ state: "someday" }), NOW);
-  expect(restoreTask(doneTask!, "new")).toMatchObject({ id: doneTask!.id, state: "someday", completedAt: null });
+  expect(restoreTask(doneTask!, "new")).toMatchObject({
+    id: doneTask!.id,
+    state: "someday",
+    completedAt: null,
+  });
 });
 
 test("restoring a task without a previous state collects it", () => {
@@ -75,5 +82,9 @@ test("restoring a task without a previous state collects it", () => {
 
 test("restoring a done copy gives a non-repeating task with a new id", () => {
   const [, doneCopy] = completeTask(buildDailyTask(), NOW);
-  expect(restoreTask(doneCopy!, "new")).toMatchObject({ id: "new", repeatRule: null, occurrenceOf: null });
+  expect(restoreTask(doneCopy!, "new")).toMatchObject({
+    id: "new",
+    repeatRule: null,
+    occurrenceOf: null,
+  });
 });

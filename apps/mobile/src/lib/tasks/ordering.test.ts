@@ -12,7 +12,14 @@ test("the list runs from collected through scheduled, someday and delegated to d
     { title: "overdue", dueAt: "2027-01-01T00:00" },
     { title: "collected" },
   ]);
-  expect(listActiveTitles(core)).toEqual(["collected", "overdue", "later", "someday", "delegated", "done"]);
+  expect(listActiveTitles(core)).toEqual([
+    "collected",
+    "overdue",
+    "later",
+    "someday",
+    "delegated",
+    "done",
+  ]);
 });
 
 test("a day starts with its date-only tasks and continues in time order", async () => {
@@ -25,9 +32,15 @@ test("a day starts with its date-only tasks and continues in time order", async 
 });
 
 test("delegated tasks are ordered by the person's name", async () => {
-  const core = await openTestCore([{ title: "Zoë's", delegateId: "1" }, { title: "Ada's", delegateId: "2" }]);
+  const core = await openTestCore([
+    { title: "Zoë's", delegateId: "1" },
+    { title: "Ada's", delegateId: "2" },
+  ]);
   core.tasks.commitEdit({
-    people: [buildPerson({ id: "1", displayName: "Zoë" }), buildPerson({ id: "2", displayName: "Ada" })],
+    people: [
+      buildPerson({ id: "1", displayName: "Zoë" }),
+      buildPerson({ id: "2", displayName: "Ada" }),
+    ],
   });
   expect(listActiveTitles(core)).toEqual(["Ada's", "Zoë's"]);
 });
@@ -54,7 +67,10 @@ test.each([
   ["person", { delegateId: "ada" }, { delegateId: "ben" }],
   ["section", {}, { dueAt: "2027-01-09T00:00" }],
 ])("a drag to another %s is refused", async (_name, first, second) => {
-  const core = await openTestCore([{ id: "a", ...first }, { id: "b", ...second }]);
+  const core = await openTestCore([
+    { id: "a", ...first },
+    { id: "b", ...second },
+  ]);
   expect(core.taskActions.reorderTask("a", "b")).toBe(false);
 });
 

@@ -92,38 +92,6 @@ function distributeSortIndexes(
   return tasks.map((task, index) => ({ ...task, sortIndex: lowerBound + step * (index + 1) }));
 }
 
-/** Adds `newTasks` to `orderedTasks` with a binary search each, instead of sorting everything. */
-export function mergeIntoOrder(
-  orderedTasks: readonly Task[],
-  newTasks: readonly Task[],
-  compareTasks: TaskComparator,
-): Task[] {
-  const merged: Task[] = [];
-  let start = 0;
-  for (const task of [...newTasks].sort(compareTasks)) {
-    const end = findInsertionIndex(orderedTasks, task, compareTasks);
-    for (const earlierTask of orderedTasks.slice(start, end)) merged.push(earlierTask);
-    merged.push(task);
-    start = end;
-  }
-  return merged.concat(orderedTasks.slice(start));
-}
-
-function findInsertionIndex(
-  orderedTasks: readonly Task[],
-  task: Task,
-  compareTasks: TaskComparator,
-): number {
-  let low = 0;
-  let high = orderedTasks.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compareTasks(orderedTasks[middle] as Task, task) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 function getGroupKey(task: Task): string {
   if (task.state === "scheduled") return getDatePart(task.dueAt ?? "");
   return task.state === "delegated" ? (task.delegateId ?? "") : "";

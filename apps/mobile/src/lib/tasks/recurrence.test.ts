@@ -16,8 +16,19 @@ test("a monthly rule from the 31st returns to the 31st after a short month", () 
 });
 
 test("a two-weekly rule counts weeks from Monday", () => {
-  const rule = buildRule({ freq: "weekly", interval: 2, weekdays: [1, 2, 6, 0], anchorAt: "2027-04-10T00:00" });
-  expect(listNextDates(rule, 5)).toEqual(["2027-04-11", "2027-04-19", "2027-04-20", "2027-04-24", "2027-04-25"]);
+  const rule = buildRule({
+    freq: "weekly",
+    interval: 2,
+    weekdays: [1, 2, 6, 0],
+    anchorAt: "2027-04-10T00:00",
+  });
+  expect(listNextDates(rule, 5)).toEqual([
+    "2027-04-11",
+    "2027-04-19",
+    "2027-04-20",
+    "2027-04-24",
+    "2027-04-25",
+  ]);
 });
 
 test("a yearly rule from February 29 returns to it in the next leap year", () => {

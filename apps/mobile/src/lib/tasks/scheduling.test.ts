@@ -1,12 +1,23 @@
 import { buildTask } from "../../../test/factories";
 import type { RepeatPattern } from "./model";
-import { clearTaskDate, deferTask, moveTaskToDay, scheduleTask, setRepeatPattern } from "./scheduling";
+import {
+  clearTaskDate,
+  deferTask,
+  moveTaskToDay,
+  scheduleTask,
+  setRepeatPattern,
+} from "./scheduling";
 
 const WEEKLY: RepeatPattern = { freq: "weekly", interval: 1, weekdays: null, endsAt: null };
 const TUESDAY_AT_TEN = { dueAt: "2027-01-12T10:00", hasTime: true, reminderOn: true };
 
 function buildWeeklyTask() {
-  return buildTask({ dueAt: "2027-01-08T09:00", hasTime: true, reminderOn: true, repeatRule: WEEKLY });
+  return buildTask({
+    dueAt: "2027-01-08T09:00",
+    hasTime: true,
+    reminderOn: true,
+    repeatRule: WEEKLY,
+  });
 }
 
 test.each([
@@ -15,11 +26,18 @@ test.each([
   ["month", "2027-02-28T00:00"],
   ["year", "2028-01-31T00:00"],
 ] as const)("deferring by a %s on January 31 gives %s", (preset, dueAt) => {
-  expect(deferTask(buildTask(), preset, "2027-01-31")).toMatchObject({ state: "scheduled", dueAt, hasTime: false });
+  expect(deferTask(buildTask(), preset, "2027-01-31")).toMatchObject({
+    state: "scheduled",
+    dueAt,
+    hasTime: false,
+  });
 });
 
 test("deferring to someday removes the date", () => {
-  expect(deferTask(buildWeeklyTask(), "someday", "2027-01-08")).toMatchObject({ state: "someday", dueAt: null });
+  expect(deferTask(buildWeeklyTask(), "someday", "2027-01-08")).toMatchObject({
+    state: "someday",
+    dueAt: null,
+  });
 });
 
 test("deferring leaves the reminder as it was", () => {
@@ -50,9 +68,14 @@ test("changing the cadence moves the anchor", () => {
 });
 
 test("changing only the end date keeps a month-end anchor", () => {
-  const task = buildTask({ dueAt: "2027-02-28T00:00", repeatRule: { freq: "monthly", anchorAt: "2027-01-31T00:00" } });
+  const task = buildTask({
+    dueAt: "2027-02-28T00:00",
+    repeatRule: { freq: "monthly", anchorAt: "2027-01-31T00:00" },
+  });
   const pattern = { ...task.repeatRule!, endsAt: "2027-12-31" };
-  expect(setRepeatPattern(task, pattern, "2027-02-01").repeatRule?.anchorAt).toBe("2027-01-31T00:00");
+  expect(setRepeatPattern(task, pattern, "2027-02-01").repeatRule?.anchorAt).toBe(
+    "2027-01-31T00:00",
+  );
 });
 
 test("a repeat on an undated task schedules its first occurrence", () => {
@@ -70,5 +93,10 @@ test("a new date ends a snooze", () => {
 });
 
 test("clearing the date collects the task without its schedule", () => {
-  expect(clearTaskDate(buildWeeklyTask())).toMatchObject({ state: "collected", dueAt: null, reminderOn: false, repeatRule: null });
+  expect(clearTaskDate(buildWeeklyTask())).toMatchObject({
+    state: "collected",
+    dueAt: null,
+    reminderOn: false,
+    repeatRule: null,
+  });
 });

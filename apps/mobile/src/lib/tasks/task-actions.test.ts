@@ -28,7 +28,10 @@ test("a title of 200 code points is kept whole", async () => {
 test("a longer title is shortened and kept whole in the note", async () => {
   const { taskActions, tasks } = await openTestCore();
   const [id] = taskActions.addTasks(["🎉".repeat(201)]);
-  expect(tasks.getTask(id!)).toMatchObject({ title: `${"🎉".repeat(199)}…`, note: "🎉".repeat(201) });
+  expect(tasks.getTask(id!)).toMatchObject({
+    title: `${"🎉".repeat(199)}…`,
+    note: "🎉".repeat(201),
+  });
 });
 
 test("emptying a title keeps the old one", async () => {
@@ -50,13 +53,18 @@ test("subtask 201 is refused", async () => {
 });
 
 test("checking every subtask leaves the task open", async () => {
-  const { taskActions, tasks } = await openTestCore([{ id: "a", subtasks: [{ id: "s", title: "Step" }] }]);
+  const { taskActions, tasks } = await openTestCore([
+    { id: "a", subtasks: [{ id: "s", title: "Step" }] },
+  ]);
   taskActions.updateSubtask("a", "s", { done: true });
   expect(tasks.getTask("a")).toMatchObject({ state: "collected", subtasks: [{ done: true }] });
 });
 
 test("a task whose date is cleared returns to the top of Collected", async () => {
-  const core = await openTestCore([{ title: "Older", sortIndex: -5 }, { id: "a", title: "Dated", dueAt: "2027-01-08T00:00" }]);
+  const core = await openTestCore([
+    { title: "Older", sortIndex: -5 },
+    { id: "a", title: "Dated", dueAt: "2027-01-08T00:00" },
+  ]);
   core.taskActions.clearTaskDate("a");
   expect(listActiveTitles(core)).toEqual(["Dated", "Older"]);
 });
@@ -69,7 +77,9 @@ test("clearing archives only the done tasks", async () => {
 });
 
 test("restoring a done copy removes it from the archive", async () => {
-  const { taskActions, tasks } = await openTestCore([{ id: "a", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } }]);
+  const { taskActions, tasks } = await openTestCore([
+    { id: "a", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } },
+  ]);
   const [, doneCopyChange] = taskActions.completeTask("a");
   taskActions.restoreTask(doneCopyChange!.id);
   expect(tasks.store.getState().archivedTasks.size).toBe(0);

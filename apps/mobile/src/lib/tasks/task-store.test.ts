@@ -13,7 +13,9 @@ test("an edit is stamped with the current time", async () => {
 });
 
 test("an edit is stamped later than a version from a fast clock", async () => {
-  const { taskActions, tasks } = await openTestCore([{ id: "a", updatedAt: "2027-01-08T16:00:00.000Z" }]);
+  const { taskActions, tasks } = await openTestCore([
+    { id: "a", updatedAt: "2027-01-08T16:00:00.000Z" },
+  ]);
   taskActions.renameTask("a", "New");
   expect(tasks.getTask("a")?.updatedAt).toBe("2027-01-08T16:00:00.001Z");
 });
@@ -29,7 +31,10 @@ test("a subtask edit stamps only that subtask", async () => {
     { id: "a", updatedAt: EARLIER, subtasks: [{ id: "s", title: "One" }, { title: "Two" }] },
   ]);
   taskActions.updateSubtask("a", "s", { done: true });
-  expect(tasks.getTask("a")).toMatchObject({ updatedAt: EARLIER, subtasks: [{ updatedAt: NOW }, { updatedAt: EARLIER }] });
+  expect(tasks.getTask("a")).toMatchObject({
+    updatedAt: EARLIER,
+    subtasks: [{ updatedAt: NOW }, { updatedAt: EARLIER }],
+  });
 });
 
 test("an edit that changes nothing is not committed", async () => {
@@ -45,10 +50,16 @@ test("an edit keeps the identity of every other task", async () => {
 });
 
 test("a deletion leaves tombstones for the task, its subtasks and its rule", async () => {
-  const { taskActions, tasks } = await openTestCore([{ id: "a", subtasks: [{ title: "Step" }], repeatRule: { freq: "daily" } }]);
+  const { taskActions, tasks } = await openTestCore([
+    { id: "a", subtasks: [{ title: "Step" }], repeatRule: { freq: "daily" } },
+  ]);
   taskActions.deleteTask("a");
   const tombstones = [...tasks.store.getState().tombstones.values()];
-  expect(tombstones.map((tombstone) => tombstone.recordType)).toEqual(["task", "subtask", "repeatRule"]);
+  expect(tombstones.map((tombstone) => tombstone.recordType)).toEqual([
+    "task",
+    "subtask",
+    "repeatRule",
+  ]);
 });
 
 test("a deleted task's text is gone from storage", async () => {
@@ -71,7 +82,12 @@ test.each([
 });
 
 test("a task archived before the archive loads joins the stored ones", async () => {
-  const core = await relaunchTestCore(await openTestCore([{ id: "a", state: "archived" }, { id: "b", state: "done" }]));
+  const core = await relaunchTestCore(
+    await openTestCore([
+      { id: "a", state: "archived" },
+      { id: "b", state: "done" },
+    ]),
+  );
   core.taskActions.archiveDoneTasks();
   await core.tasks.loadArchive();
   expect([...core.tasks.store.getState().archivedTasks.keys()].sort()).toEqual(["a", "b"]);

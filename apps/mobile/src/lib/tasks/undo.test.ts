@@ -45,7 +45,9 @@ test("undo keeps an edit made after the action", async () => {
 });
 
 test("undoing a repeating task's completion removes the done copy", async () => {
-  const { undo, taskActions, tasks } = await openTestCore([{ id: "A", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } }]);
+  const { undo, taskActions, tasks } = await openTestCore([
+    { id: "A", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } },
+  ]);
   undo.offerUndo("complete", taskActions.completeTask("A"));
   undo.applyUndo();
   expect(tasks.getTask("A")?.dueAt).toBe("2027-01-08T00:00");

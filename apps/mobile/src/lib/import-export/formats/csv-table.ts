@@ -34,7 +34,9 @@ export function readCsvRows(text: string, requiredColumns: string[]): CsvRow[] |
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
   if (errors[0]) {
     const rowNumber = (errors[0].row ?? 0) + 1;
-    throw new ImportError(`This file is damaged: row ${rowNumber} has an unmatched quotation mark.`);
+    throw new ImportError(
+      `This file is damaged: row ${rowNumber} has an unmatched quotation mark.`,
+    );
   }
   const filledRowIndexes = data.flatMap((cells, index) =>
     index > header.rowIndex && cells.some((cell) => cell.trim()) ? index : [],

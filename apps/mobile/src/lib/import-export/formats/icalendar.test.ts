@@ -17,7 +17,9 @@ test.each([
 
 test("an alarm turns the reminder on without becoming the note", async () => {
   const alarm = ["BEGIN:VALARM", "DESCRIPTION:Alarm", "TRIGGER:PT0S", "END:VALARM"];
-  expect(await readTodos(["SUMMARY:Mow", "DUE:20270201T140000", ...alarm])).toMatchObject([{ reminderOn: true, note: null }]);
+  expect(await readTodos(["SUMMARY:Mow", "DUE:20270201T140000", ...alarm])).toMatchObject([
+    { reminderOn: true, note: null },
+  ]);
 });
 
 test.each([
@@ -25,19 +27,28 @@ test.each([
   ["FREQ=DAILY;UNTIL=20270301", { freq: "daily", endsAt: "2027-03-01" }],
   ["FREQ=MONTHLY;BYMONTHDAY=1", { freq: "monthly" }],
 ])("the rule %s becomes a repeat", async (rule, repeatRule) => {
-  expect(await readTodos(["SUMMARY:Mow", "DUE;VALUE=DATE:20270201", `RRULE:${rule}`])).toMatchObject([{ repeatRule }]);
+  expect(
+    await readTodos(["SUMMARY:Mow", "DUE;VALUE=DATE:20270201", `RRULE:${rule}`]),
+  ).toMatchObject([{ repeatRule }]);
 });
 
-test.each(["FREQ=MONTHLY;BYDAY=-1FR", "FREQ=HOURLY", "FREQ=DAILY;COUNT=3"])("the rule %s goes into the note", async (rule) => {
-  expect(await readTodos(["SUMMARY:Mow", `RRULE:${rule}`])).toMatchObject([{ repeatRule: null, note: `Repeat: ${rule}` }]);
-});
+test.each(["FREQ=MONTHLY;BYDAY=-1FR", "FREQ=HOURLY", "FREQ=DAILY;COUNT=3"])(
+  "the rule %s goes into the note",
+  async (rule) => {
+    expect(await readTodos(["SUMMARY:Mow", `RRULE:${rule}`])).toMatchObject([
+      { repeatRule: null, note: `Repeat: ${rule}` },
+    ]);
+  },
+);
 
 test("a related task becomes a subtask", async () => {
-  expect(await readTodos(["UID:1", "SUMMARY:Mow"], ["SUMMARY:Fuel", "RELATED-TO:1"])).toMatchObject([{ subtasks: [{ title: "Fuel" }] }]);
+  expect(await readTodos(["UID:1", "SUMMARY:Mow"], ["SUMMARY:Fuel", "RELATED-TO:1"])).toMatchObject(
+    [{ subtasks: [{ title: "Fuel" }] }],
+  );
 });
 
 test("a completed task goes to History with its completion time", async () => {
-  expect(await readTodos(["SUMMARY:Mow", "STATUS:COMPLETED", "COMPLETED:20261201T100000Z"])).toMatchObject([
-    { state: "archived", completedAt: "2026-12-01T10:00:00.000Z" },
-  ]);
+  expect(
+    await readTodos(["SUMMARY:Mow", "STATUS:COMPLETED", "COMPLETED:20261201T100000Z"]),
+  ).toMatchObject([{ state: "archived", completedAt: "2026-12-01T10:00:00.000Z" }]);
 });

@@ -17,7 +17,10 @@ test.each(["=1+1", "+1", "-1", "@home"])("the title %s is marked as text", (titl
 });
 
 test.each(["=1+1", "'=1+1", "'quoted'"])("the title %s imports unchanged", async (title) => {
-  const { tasks } = await readTestFile("tasks.csv", serializeCsv([buildTask({ title })], new Map()));
+  const { tasks } = await readTestFile(
+    "tasks.csv",
+    serializeCsv([buildTask({ title })], new Map()),
+  );
   expect(tasks[0]?.title).toBe(title);
 });
 
@@ -29,14 +32,17 @@ test("an exported task imports with its id, schedule and subtasks", async () => 
     hasTime: true,
     reminderOn: true,
     repeatRule: { freq: "weekly" as const, interval: 2, weekdays: [1, 3], endsAt: "2027-06-01" },
-    subtasks: [{ title: "First", done: true }, { title: "Second", done: false }],
+    subtasks: [
+      { title: "First", done: true },
+      { title: "Second", done: false },
+    ],
   };
   const { tasks } = await readTestFile("tasks.csv", serializeCsv([buildTask(seed)], new Map()));
   expect(tasks).toMatchObject([seed]);
 });
 
 test("a date that a spreadsheet made ambiguous is refused with its row", async () => {
-  await expect(readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,scheduled,1/2/2027,")).rejects.toThrow(
-    "Row 2 has “1/2/2027” under Due date. Write it like “2027-03-05”.",
-  );
+  await expect(
+    readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,scheduled,1/2/2027,"),
+  ).rejects.toThrow("Row 2 has “1/2/2027” under Due date. Write it like “2027-03-05”.");
 });

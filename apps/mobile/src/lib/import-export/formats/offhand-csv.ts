@@ -32,22 +32,20 @@ const FORMULA_PATTERN = /^'*\s*[=+\-@]/;
 const SUBTASK_PATTERN = /^(?:\[([ xX])\] )?(.*)$/s;
 
 export function serializeCsv(tasks: Task[], people: ReadonlyMap<string, Person>): string {
-  const data = tasks.map(
-    (task): Record<(typeof COLUMNS)[number], string | null | undefined> => ({
-      Title: task.title,
-      Note: task.note,
-      Status: task.state,
-      "Due date": task.dueAt && getDatePart(task.dueAt),
-      "Due time": task.dueAt && task.hasTime ? getTimePart(task.dueAt) : null,
-      Reminder: task.reminderOn ? "yes" : "no",
-      Repeat: task.repeatRule && formatRecurrenceRule(task.repeatRule),
-      "Delegated to": people.get(task.delegateId ?? "")?.displayName,
-      Subtasks: task.subtasks.map(({ done, title }) => `[${done ? "x" : " "}] ${title}`).join("\n"),
-      Created: task.createdAt,
-      Completed: task.completedAt,
-      Id: task.id,
-    }),
-  );
+  const data = tasks.map((task): Record<(typeof COLUMNS)[number], string | null | undefined> => ({
+    Title: task.title,
+    Note: task.note,
+    Status: task.state,
+    "Due date": task.dueAt && getDatePart(task.dueAt),
+    "Due time": task.dueAt && task.hasTime ? getTimePart(task.dueAt) : null,
+    Reminder: task.reminderOn ? "yes" : "no",
+    Repeat: task.repeatRule && formatRecurrenceRule(task.repeatRule),
+    "Delegated to": people.get(task.delegateId ?? "")?.displayName,
+    Subtasks: task.subtasks.map(({ done, title }) => `[${done ? "x" : " "}] ${title}`).join("\n"),
+    Created: task.createdAt,
+    Completed: task.completedAt,
+    Id: task.id,
+  }));
   const csv = Papa.unparse({ fields: [...COLUMNS], data }, { escapeFormulae: FORMULA_PATTERN });
   return BYTE_ORDER_MARK + csv;
 }

@@ -8,9 +8,12 @@ test("each non-blank line becomes a collected task", async () => {
   ]);
 });
 
-test.each(["- Tea", "• Tea", "12. Tea", "- [ ] Tea"])("the marker of %j is dropped", async (line) => {
-  expect((await readTestFile("list.md", line)).tasks).toMatchObject([{ title: "Tea" }]);
-});
+test.each(["- Tea", "• Tea", "12. Tea", "- [ ] Tea"])(
+  "the marker of %j is dropped",
+  async (line) => {
+    expect((await readTestFile("list.md", line)).tasks).toMatchObject([{ title: "Tea" }]);
+  },
+);
 
 test("a checked line goes to History", async () => {
   const { tasks } = await readTestFile("list.md", "- [x] Tea");

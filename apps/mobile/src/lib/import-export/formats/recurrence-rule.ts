@@ -53,7 +53,9 @@ function parsePattern(text: string, due: ImportedDue | undefined): RepeatPattern
 /** A day or month part is supported only where it restates the due date. */
 function isSupportedPart(part: string, ruleText: string, due: ImportedDue | undefined): boolean {
   const [name = "", value] = part.split("=");
-  const [, dueMonth, dueDay] = getDatePart(due?.dueAt ?? "").split("-").map(Number);
+  const [, dueMonth, dueDay] = getDatePart(due?.dueAt ?? "")
+    .split("-")
+    .map(Number);
   switch (name) {
     case "BYDAY":
       return ruleText.includes("FREQ=WEEKLY");

@@ -1,16 +1,23 @@
 import { readTestFile } from "../../../../test/import-files";
 
 async function readRows(...rows: string[]) {
-  const { tasks } = await readTestFile("project.csv", ["TYPE,CONTENT,DESCRIPTION,INDENT,DATE", ...rows].join("\n"));
+  const { tasks } = await readTestFile(
+    "project.csv",
+    ["TYPE,CONTENT,DESCRIPTION,INDENT,DATE", ...rows].join("\n"),
+  );
   return tasks;
 }
 
 test("a note row joins the description of the task above", async () => {
-  expect(await readRows("task,Mow,Front lawn,1,", "note,Fuel first,,,")).toMatchObject([{ note: "Front lawn\n\nFuel first" }]);
+  expect(await readRows("task,Mow,Front lawn,1,", "note,Fuel first,,,")).toMatchObject([
+    { note: "Front lawn\n\nFuel first" },
+  ]);
 });
 
 test("section and meta rows are not tasks", async () => {
-  expect(await readRows("meta,view_style=board,,,", "section,Garden,,,", "task,Mow,,1,")).toHaveLength(1);
+  expect(
+    await readRows("meta,view_style=board,,,", "section,Garden,,,", "task,Mow,,1,"),
+  ).toHaveLength(1);
 });
 
 test("every deeper indent becomes a subtask", async () => {
@@ -37,6 +44,11 @@ test.each([
   expect(await readRows(`task,Mow,,1,"${dateText}"`)).toMatchObject([expected]);
 });
 
-test.each(["when it is dry", "every 3rd friday", "01/02/2027"])("the date %j goes into the note", async (dateText) => {
-  expect(await readRows(`task,Mow,,1,${dateText}`)).toMatchObject([{ state: "collected", note: `Date: ${dateText}` }]);
-});
+test.each(["when it is dry", "every 3rd friday", "01/02/2027"])(
+  "the date %j goes into the note",
+  async (dateText) => {
+    expect(await readRows(`task,Mow,,1,${dateText}`)).toMatchObject([
+      { state: "collected", note: `Date: ${dateText}` },
+    ]);
+  },
+);

@@ -14,7 +14,15 @@ import type { ImportedDue } from "../imported-item";
 
 type TodoistPlan = { due: ImportedDue; repeat?: RepeatPattern };
 
-const WEEKDAY_NAMES = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
+const WEEKDAY_NAMES = [
+  "sunday",
+  "monday",
+  "tuesday",
+  "wednesday",
+  "thursday",
+  "friday",
+  "saturday",
+];
 const WORKDAYS = [1, 2, 3, 4, 5];
 
 // 01/02/2027 is January or February, depending on who wrote it.

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { CardRow } from "@/components/CardRow";
+import { Sheet } from "@/components/Sheet";
+import { createExportFile, type ExportFormat } from "@/lib/import-export/export-data";
+import { useRuntime } from "@/runtime/runtime-context";
+import { useTheme } from "@/theme";
+
+import { goBack } from "../shell/navigation";
+
+const EXPORT_OPTIONS = [
+  {
+    format: "backup",
+    icon: "archive-outline",
+    label: "Backup",
+    subtitle: "A complete JSON file that Offhand can import",
+  },
+  {
+    format: "csv",
+    icon: "grid-outline",
+    label: "Spreadsheet",
+    subtitle: "A CSV file with one row for each task",
+  },
+] as const;
+
+export function ExportSheet(): ReactElement {
+  const runtime = useRuntime();
+  const { colors } = useTheme();
+  const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function shareExport(format: ExportFormat): Promise<void> {
+    if (pendingFormat) return;
+    setPendingFormat(format);
+    setHasFailed(false);
+    try {
+      await runtime.adapters.files.shareFile(await createExportFile(runtime, format));
+    } catch {
+      setHasFailed(true);
+    }
+    setPendingFormat(null);
+  }
+
+  return (
+    <Sheet title="Export" subtitle="Your list and your history" onClose={goBack}>
+      {hasFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="error"
+          message="The file couldn’t be created. Check that this device has free space, then try again."
+        />
+      )}
+      <Card variant="inset">
+        {EXPORT_OPTIONS.map(({ format, ...row }) => (
+          <CardRow
+            key={format}
+            {...row}
+            trailing={
+              format === pendingFormat ? (
+                <ActivityIndicator aria-label="Preparing the file" color={colors.primary} />
+              ) : undefined
+            }
+            onPress={() => void shareExport(format)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { formatCount } from "@/components/format-count";
+import { StackScreen } from "@/components/StackScreen";
+
+import { goBack } from "../shell/navigation";
+import { ImportHeadline } from "./ImportHeadline";
+import { ImportProgress } from "./ImportProgress";
+import { ImportReport } from "./ImportReport";
+import { ImportSources } from "./ImportSources";
+import { useImport } from "./use-import";
+
+export function ImportScreen(): ReactElement {
+  return (
+    <StackScreen title="Import" onBack={goBack}>
+      <ImportStep />
+    </StackScreen>
+  );
+}
+
+function ImportStep(): ReactElement {
+  const { state, chooseFile, confirmImport } = useImport();
+
+  if (state.step === "choose" || state.step === "read") {
+    return (
+      <ImportSources
+        errorMessage={state.step === "choose" ? state.errorMessage : undefined}
+        isReading={state.step === "read"}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
+  if (state.step === "save") return <ImportProgress progress={state.progress} />;
+
+  const { summary } = state;
+  const { addedCount, updatedCount } = summary.counts;
+  const hasChanges = addedCount + updatedCount > 0;
+  const taskCountText = formatCount(addedCount + updatedCount, "task");
+  const sourceText = `${summary.contents.formatName} · ${summary.fileName}`;
+
+  if (state.step === "result") {
+    return (
+      <>
+        <ImportHeadline icon="checkmark" title={`Imported ${taskCountText}`} detail={sourceText} />
+        <ImportReport summary={summary} />
+        <Button label="Done" onPress={goBack} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ImportHeadline
+        icon="document-text-outline"
+        title={`Found ${formatCount(summary.contents.tasks.length, "task")}`}
+        detail={sourceText}
+      />
+      <ImportReport summary={summary} />
+      {hasChanges && (
+        <Button label={`Import ${taskCountText}`} onPress={() => confirmImport(summary)} />
+      )}
+      <Button
+        label="Choose another file"
+        variant={hasChanges ? "text" : "primary"}
+        onPress={chooseFile}
+      />
+    </>
+  );
+}
