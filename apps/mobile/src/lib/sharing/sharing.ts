@@ -1,21 +1,76 @@
-// SEAM(sharing)
+import { subscribeToForeground } from "../app-state";
 import type { AppCore, Feature } from "../core";
-import type { NotificationService } from "../reminders/notification-service";
+import { createAccount, type Account } from "./account/account";
+import { openConnection, type Connection } from "./connection";
+import { openSharingContext, type SharingContext, type SharingDependencies } from "./context";
+import { createDelegationActions, type DelegationActions } from "./delegation-actions";
+import { createInbox, type Inbox } from "./inbox";
+import type { OutgoingQueue } from "./queue/outgoing-queue";
+import { reconcileActiveTasks, reconcileCommit } from "./reconcile";
 import type { SharingAdapters } from "./sharing-adapters";
+import { purgeClosedShares } from "./updates/fetch-shares";
 
-export type SharingDependencies = {
-  notifications: NotificationService;
-  /** Runs iCloud sync; await it before applying fetched shares. Never rejects. */
-  runSync(): Promise<void>;
-};
+export type Sharing = Feature &
+  DelegationActions & {
+    account: Account;
+    inbox: Inbox;
+    queue: Pick<OutgoingQueue, "store" | "getEntry" | "listEntries">;
+    shareCache: Pick<SharingContext["shareCache"], "store">;
+    /** Fetches and applies changed shares once. Never rejects. */
+    refreshShares(): Promise<void>;
+    /** Tries once to send the queue. Never rejects. */
+    flushPendingWork(): Promise<void>;
+  };
 
-export type Sharing = Feature & {
-  /** Fetches and applies changed shares once. Never rejects. */
-  refreshShares(): Promise<void>;
-  /** Tries once to send the queue. Never rejects. */
-  flushPendingWork(): Promise<void>;
-};
+export async function openSharing(
+  core: AppCore,
+  adapters: SharingAdapters,
+  dependencies: SharingDependencies,
+): Promise<Sharing> {
+  const context = await openSharingContext(core, adapters, dependencies);
+  const { session, queue, shareCache } = context;
+  const inbox = createInbox(context);
+  let connection: Connection | null = null;
 
-export async function openSharing(_core: AppCore, _adapters: SharingAdapters, _dependencies: SharingDependencies): Promise<Sharing> {
-  return { start: () => () => undefined, refreshShares: async () => undefined, flushPendingWork: async () => undefined };
+  /** Keeps a connection open exactly while the session is valid. */
+  function updateConnection(): void {
+    const { user, isExpired } = session.store.getState();
+    const accountId = isExpired ? undefined : user?.id;
+    if (accountId === connection?.accountId) return;
+    connection?.close();
+    connection = accountId ? openConnection(context, accountId) : null;
+  }
+
+  async function refreshShares(): Promise<void> {
+    await connection?.refreshShares();
+  }
+
+  return {
+    ...createDelegationActions(context),
+    account: createAccount(context),
+    inbox,
+    queue,
+    shareCache,
+    refreshShares,
+    async flushPendingWork() {
+      // With nothing to send, a headless task need not wait for a fetch that is in progress.
+      if (connection && queue.listEntries(connection.accountId).length > 0) {
+        await connection.flushQueue();
+      }
+    },
+    start() {
+      dependencies.notifications.setRemotePushHandler(refreshShares);
+      const stopFunctions = [
+        inbox.start(),
+        core.tasks.subscribeToCommits((commit) => reconcileCommit(context, commit)),
+        subscribeToForeground(() => reconcileActiveTasks(context)),
+        session.store.subscribe(updateConnection),
+        () => connection?.close(),
+      ];
+      reconcileActiveTasks(context);
+      purgeClosedShares(context);
+      updateConnection();
+      return () => stopFunctions.forEach((stopFunction) => stopFunction());
+    },
+  };
 }

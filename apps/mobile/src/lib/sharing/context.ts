@@ -1,0 +1,51 @@
+import { z } from "zod";
+import type { StoreApi } from "zustand/vanilla";
+
+import { shareSchema } from "@/api/response-schemas";
+import type { Share } from "@/api/types";
+
+import type { AppCore } from "../core";
+import type { NotificationService } from "../reminders/notification-service";
+import { openPersistedStore } from "../storage/persisted-store";
+import { openSession, type Session } from "./account/session";
+import { openOutgoingQueue, type OutgoingQueue } from "./queue/outgoing-queue";
+import { openRecordStore, type RecordStore } from "./record-store";
+import type { SharingAdapters } from "./sharing-adapters";
+
+export type SharingDependencies = {
+  notifications: NotificationService;
+  /** Runs iCloud sync once. Never rejects. */
+  runSync(): Promise<void>;
+};
+
+/** The stores and services that the modules of this directory work on. */
+export type SharingContext = AppCore &
+  SharingDependencies & {
+    adapters: SharingAdapters;
+    session: Session;
+    queue: OutgoingQueue;
+    /** The current account's shares as the server last reported them. */
+    shareCache: RecordStore<Share>;
+    /** `cursor` is `null` until the first fetch after sign-in. */
+    feed: StoreApi<{ cursor: string | null }>;
+  };
+
+/** Binds asynchronous work to one sign-in. A result that arrives after `signal` aborts is ignored. */
+export type AccountScope = { accountId: string; signal: AbortSignal };
+
+const feedSchema = z.object({ cursor: z.string().nullable() });
+
+export async function openSharingContext(
+  core: AppCore,
+  adapters: SharingAdapters,
+  dependencies: SharingDependencies,
+): Promise<SharingContext> {
+  const { database } = core;
+  const [session, queue, shareCache, feed] = await Promise.all([
+    openSession(database, adapters),
+    openOutgoingQueue(database),
+    openRecordStore(database, "shares", shareSchema),
+    openPersistedStore(database, "share-feed", feedSchema, { cursor: null }),
+  ]);
+  return { ...core, ...dependencies, adapters, session, queue, shareCache, feed };
+}

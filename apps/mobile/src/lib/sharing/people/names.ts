@@ -1,0 +1,18 @@
+import type { Share } from "@/api/types";
+
+/** For an account that has no name yet, or that was deleted. */
+export const UNKNOWN_NAME = "Someone";
+
+export function getSenderName(share: Share): string {
+  return share.fromDisplayName ?? UNKNOWN_NAME;
+}
+
+export function getRecipientName(share: Share): string {
+  return share.toDisplayName ?? UNKNOWN_NAME;
+}
+
+export function getFirstName(name: string): string {
+  const [firstWord = name] = name.split(" ");
+  // A title such as "Dr.", or the first group of a phone number, names nobody.
+  return /\p{L}$/u.test(firstWord) ? firstWord : name;
+}

@@ -1,0 +1,86 @@
+import type { Commit } from "../tasks/commit";
+import { isShared, type SharedTask } from "../tasks/delegation";
+import type { Task } from "../tasks/model";
+import { isOpen } from "../tasks/queries";
+import type { SharingContext } from "./context";
+import { mergeShare } from "./merge-share";
+import { planCancellation, planRecipientWrites, planWrites } from "./queue/plan-writes";
+import { listUnconfirmedStatuses } from "./queue/share-write";
+import {
+  convertToCurrentZone,
+  diffContent,
+  toShareContent,
+  type ContentField,
+} from "./share-content";
+import { assignSortIndex, getShareKey } from "./shared-tasks";
+
+/** Applies the cached shares to `sharedTasks`, then queues whatever the server still lacks. */
+export function reconcileTasks(context: SharingContext, sharedTasks: readonly SharedTask[]): void {
+  const { tasks } = context;
+  const mergedTasks = sharedTasks.flatMap((task) => mergeCachedShare(context, task));
+  const changedTasks = mergedTasks.filter((task) => task !== tasks.getTask(task.id));
+  tasks.commitEdit({ tasks: changedTasks.map((task) => assignSortIndex(tasks, task)) }, "share");
+  for (const task of mergedTasks.filter(isShared)) queueTaskWrites(context, task);
+}
+
+/** Runs at launch and on foreground, where the time zone may also have changed. */
+export function reconcileActiveTasks(context: SharingContext): void {
+  const { tasks, session } = context;
+  const listSharedTasks = (): SharedTask[] => tasks.store.getState().orderedTasks.filter(isShared);
+  const convertedTasks = listSharedTasks()
+    .map(convertToCurrentZone)
+    .filter((task) => task !== tasks.getTask(task.id));
+  tasks.commitEdit({ tasks: convertedTasks }, "share");
+
+  const accountId = session.getAccountId();
+  reconcileTasks(
+    context,
+    listSharedTasks().filter(({ share }) => share.accountId === accountId),
+  );
+}
+
+/** Queues the writes that follow from a commit. They are saved in the commit's transaction. */
+export function reconcileCommit(context: SharingContext, { origin, changes }: Commit): void {
+  if (origin === "share") return;
+  const sharedTasks = changes.map(({ id }) => context.tasks.getTask(id)).filter(isShared);
+  // A share can move between tasks: a repeating task passes it to its done copy.
+  const attachedKeys = new Set(sharedTasks.map(({ share }) => getShareKey(share)));
+
+  for (const { before, after } of changes) {
+    if (!isShared(before)) continue;
+    if (!attachedKeys.has(getShareKey(before.share))) {
+      queueDetachment(context, before, after);
+    } else if (origin !== "sync" && isShared(after) && after.share.id === before.share.id) {
+      // A synced edit is sent by the device that made it. This copy could be out of date.
+      queueTaskWrites(context, after, diffContent(toShareContent(before), toShareContent(after)));
+    }
+  }
+  reconcileTasks(context, sharedTasks);
+}
+
+export function queueTaskWrites(
+  { queue }: SharingContext,
+  task: SharedTask,
+  editedFields?: readonly ContentField[],
+): void {
+  queue.setWrites(task.share, planWrites(task, queue.getEntry(task.share), editedFields));
+}
+
+/** Closes the share of a task that was deleted, taken back or given to someone else. */
+function queueDetachment({ queue }: SharingContext, before: SharedTask, after: Task | null): void {
+  const { share, completionCount } = before;
+  if (share.role === "sender") {
+    queue.setWrites(share, planCancellation(share.status));
+    return;
+  }
+  // Sync can deliver an advanced repeating task before its done copy.
+  const isCompleted = !isOpen(before) || (after?.completionCount ?? 0) > completionCount;
+  const targetStatus = isCompleted ? "done" : "declined";
+  queue.setWrites(share, planRecipientWrites(share.status, targetStatus, queue.getEntry(share)));
+}
+
+function mergeCachedShare(context: SharingContext, task: SharedTask): Task[] {
+  const share = context.shareCache.getRecord(task.share.id);
+  if (!share || task.share.accountId !== context.session.getAccountId()) return [task];
+  return mergeShare(task, share, listUnconfirmedStatuses(context.queue.getEntry(task.share)));
+}

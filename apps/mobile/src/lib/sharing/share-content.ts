@@ -1,0 +1,79 @@
+import {
+  getDatePart,
+  joinDateTime,
+  parseLocalDateTime,
+  toLocalDateTime,
+  type Instant,
+  type LocalDateTime,
+} from "../dates/local-date";
+import type { SharedTask } from "../tasks/delegation";
+import { MAX_NOTE_LENGTH, truncateText } from "../tasks/limits";
+import type { Task } from "../tasks/model";
+import { isOpen } from "../tasks/queries";
+import { setDueAt } from "../tasks/scheduling";
+import type { ShareContent } from "../tasks/share-state";
+import { joinNote } from "../tasks/text";
+
+/** `date` stands for `dueAt` and `hasTime`, which are valid only together. */
+export const CONTENT_FIELDS = ["title", "note", "date", "reminderOn"] as const;
+
+export type ContentField = (typeof CONTENT_FIELDS)[number];
+
+// East of UTC a later instant falls in the year 10000, which the stored format cannot hold.
+const MAX_DUE_AT_MS = Date.parse("9999-12-31T00:00:00.000Z");
+
+export function toShareContent(task: Task): ShareContent {
+  const subtaskLines = task.subtasks.filter(({ done }) => !done).map(({ title }) => `• ${title}`);
+  return {
+    title: task.title,
+    note: truncateText(joinNote([task.note, subtaskLines.join("\n")]) ?? "", MAX_NOTE_LENGTH),
+    dueAt: toRemoteDueAt(task),
+    hasTime: task.hasTime,
+    reminderOn: task.reminderOn && task.dueAt !== null,
+  };
+}
+
+function toRemoteDueAt({ dueAt, hasTime }: Task): Instant | null {
+  if (dueAt === null) return null;
+  return hasTime ? parseLocalDateTime(dueAt).toISOString() : `${getDatePart(dueAt)}T00:00:00.000Z`;
+}
+
+export function toLocalDueAt({ dueAt, hasTime }: ShareContent): LocalDateTime | null {
+  if (dueAt === null) return null;
+  if (!hasTime) return joinDateTime(getDatePart(dueAt));
+  return toLocalDateTime(new Date(Math.min(Date.parse(dueAt), MAX_DUE_AT_MS)));
+}
+
+export function diffContent(before: ShareContent, after: ShareContent): ContentField[] {
+  return CONTENT_FIELDS.filter((field) =>
+    field === "date"
+      ? before.dueAt !== after.dueAt || before.hasTime !== after.hasTime
+      : before[field] !== after[field],
+  );
+}
+
+export function pickContent(
+  { title, note, dueAt, hasTime, reminderOn }: ShareContent,
+  fields: readonly ContentField[],
+): Partial<ShareContent> {
+  return {
+    ...(fields.includes("title") && { title }),
+    ...(fields.includes("note") && { note }),
+    ...(fields.includes("date") && { dueAt, hasTime }),
+    ...(fields.includes("reminderOn") && { reminderOn }),
+  };
+}
+
+/** Keeps an unedited shared time at its instant after the device's time zone has changed. */
+export function convertToCurrentZone(task: SharedTask): SharedTask {
+  const { content, localDueAt } = task.share;
+  if (!content?.hasTime || !isOpen(task) || !task.hasTime || task.dueAt !== localDueAt) return task;
+  const dueAt = toLocalDueAt(content);
+  if (dueAt === null || dueAt === localDueAt) return task;
+  return {
+    ...setDueAt(task, dueAt, true),
+    state: task.state,
+    snoozedUntil: task.snoozedUntil,
+    share: { ...task.share, localDueAt: dueAt },
+  };
+}

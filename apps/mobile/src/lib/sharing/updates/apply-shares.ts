@@ -1,0 +1,72 @@
+import type { Share } from "@/api/types";
+
+import { isShareOpen } from "../../tasks/share-state";
+import type { SharingContext } from "../context";
+import { createReceivedTask, getReceivedTaskId } from "../merge-share";
+import { planCancellation, planRecipientWrites } from "../queue/plan-writes";
+import { reconcileTasks } from "../reconcile";
+import { assignSortIndex, indexSharedTasks } from "../shared-tasks";
+import { getChangeNotification } from "./share-notifications";
+
+/** Caches shares from a fetch or from a write's response, and applies them to their tasks. */
+export function applyShares(
+  context: SharingContext,
+  accountId: string,
+  shares: readonly Share[],
+): void {
+  const { shareCache, feed, queue, tasks } = context;
+  const changedShares = shares.filter(
+    (share) => share.revision > (shareCache.getRecord(share.id)?.revision ?? 0),
+  );
+  if (changedShares.length === 0) return;
+
+  // The first fetch after sign-in replays the account's whole history.
+  if (feed.getState().cursor !== null) presentNotifications(context, accountId, changedShares);
+  shareCache.putRecords(changedShares);
+
+  const tasksByShareId = indexSharedTasks(tasks, accountId);
+  reconcileTasks(
+    context,
+    changedShares.flatMap(({ id }) => tasksByShareId.get(id) ?? []),
+  );
+
+  for (const share of changedShares) {
+    const isTracked = tasksByShareId.has(share.id) || queue.getEntry({ id: share.id, accountId });
+    if (isTracked || !isShareOpen(share.status)) continue;
+    if (share.fromUserId === accountId) reconcileUntrackedSentShare(context, share);
+    else reconcileUntrackedReceivedShare(context, share);
+  }
+}
+
+function presentNotifications(context: SharingContext, accountId: string, shares: Share[]): void {
+  for (const share of shares) {
+    const previous = context.shareCache.getRecord(share.id);
+    const notification = getChangeNotification(
+      previous,
+      share,
+      accountId,
+      context.clock.getState().today,
+    );
+    if (notification) void context.notifications.presentNotification(notification);
+  }
+}
+
+/** Without a tombstone the share was sent from another device, and stays open. */
+function reconcileUntrackedSentShare({ tasks, queue }: SharingContext, share: Share): void {
+  const tombstones = [...tasks.store.getState().tombstones.values()];
+  if (!tombstones.some(({ remoteShareId }) => remoteShareId === share.id)) return;
+  queue.setWrites({ id: share.id, accountId: share.fromUserId }, planCancellation(share.status));
+}
+
+function reconcileUntrackedReceivedShare({ tasks, queue }: SharingContext, share: Share): void {
+  const taskId = getReceivedTaskId(share.id);
+  const wasDetached = tasks.store.getState().tombstones.has(taskId) || tasks.getTask(taskId);
+  if (wasDetached) {
+    const ref = { id: share.id, accountId: share.toUserId };
+    queue.setWrites(ref, planRecipientWrites(share.status, "declined"));
+  } else if (share.status === "accepted") {
+    // Stamped with the share's creation time, so that any version from another device wins.
+    const task = createReceivedTask(share, new Date(share.createdAt));
+    tasks.commitRecords({ tasks: [assignSortIndex(tasks, task)] }, "share");
+  }
+}

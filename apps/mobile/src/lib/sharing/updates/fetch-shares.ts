@@ -1,0 +1,81 @@
+import type { ApiClient } from "@/api/client";
+import type { Share } from "@/api/types";
+
+import { DAY_MS, type Instant } from "../../dates/local-date";
+import { isShareOpen } from "../../tasks/share-state";
+import { waitWithTimeout } from "../../wait-with-timeout";
+import type { AccountScope, SharingContext } from "../context";
+import { indexSharedTasks } from "../shared-tasks";
+import { applyShares } from "./apply-shares";
+
+const CLOSED_SHARE_LIFETIME_MS = 30 * DAY_MS;
+const SYNC_TIMEOUT_MS = 5000;
+
+/** Fetches the shares that changed since the cursor, and saves them together with the new cursor. */
+export async function fetchShares(
+  context: SharingContext,
+  { accountId, signal }: AccountScope,
+): Promise<void> {
+  const api = await context.session.getApi(accountId);
+  const previousCursor = context.feed.getState().cursor;
+  const { shares, cursor } = await fetchAllPages(api, previousCursor);
+  if (shares.length > 0) await loadMissingTasks(context, accountId, shares);
+  if (signal.aborted) return;
+
+  applyShares(context, accountId, shares);
+  if (cursor !== previousCursor) context.feed.setState({ cursor });
+}
+
+export function purgeClosedShares({ shareCache }: SharingContext): void {
+  shareCache.deleteRecords(
+    (share) => !isShareOpen(share.status) && isPastLifetime(share.updatedAt),
+  );
+}
+
+async function fetchAllPages(
+  api: ApiClient,
+  cursor: string | null,
+): Promise<{ shares: Share[]; cursor: string }> {
+  // A share that changes between two requests appears on both pages.
+  const sharesById = new Map<string, Share>();
+  let page;
+  do {
+    page = await api.listShares(page?.cursor ?? cursor ?? undefined);
+    for (const share of page.shares) sharesById.set(share.id, share);
+  } while (page.hasMore);
+  return { shares: [...sharesById.values()], cursor: page.cursor };
+}
+
+/** Looks in iCloud and in the archive before a share is treated as having no task. */
+async function loadMissingTasks(
+  context: SharingContext,
+  accountId: string,
+  shares: Share[],
+): Promise<void> {
+  const tasksByShareId = indexSharedTasks(context.tasks, accountId);
+  const untrackedShares = shares.filter(
+    ({ id, status }) => isShareOpen(status) && !tasksByShareId.has(id),
+  );
+  if (
+    untrackedShares.some((share) => share.toUserId === accountId && share.status === "accepted")
+  ) {
+    await waitWithTimeout(context.runSync(), SYNC_TIMEOUT_MS);
+  }
+  if (untrackedShares.some((share) => mayHaveArchivedTask(context, share))) {
+    await context.tasks.loadArchive();
+  }
+}
+
+/**
+ * Completing a task queues the write that closes its share. An open share can therefore have an
+ * archived task only if a sign-out discarded that write, or if the share was reopened.
+ */
+function mayHaveArchivedTask({ feed, shareCache }: SharingContext, share: Share): boolean {
+  if (feed.getState().cursor === null) return true;
+  const previous = shareCache.getRecord(share.id);
+  return previous ? previous.status === "done" : isPastLifetime(share.createdAt);
+}
+
+function isPastLifetime(instant: Instant): boolean {
+  return Date.now() - Date.parse(instant) > CLOSED_SHARE_LIFETIME_MS;
+}
