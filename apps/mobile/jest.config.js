@@ -51,7 +51,15 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject(iosPreset, logicTests),
-    createProject(iosPreset, { ...componentTests, displayName: "ios" }),
-    createProject(androidPreset, { ...componentTests, displayName: "android" }),
+    createProject(iosPreset, {
+      ...componentTests,
+      displayName: "ios",
+      testPathIgnorePatterns: ["\\.android\\.test\\."],
+    }),
+    createProject(androidPreset, {
+      ...componentTests,
+      displayName: "android",
+      testPathIgnorePatterns: ["\\.ios\\.test\\."],
+    }),
   ],
 };

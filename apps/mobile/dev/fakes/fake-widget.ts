@@ -1,6 +1,15 @@
-// SEAM(tooling)
+import type { WidgetSnapshot } from "@/widgets/snapshot";
 import type { WidgetAdapter } from "@/widgets/widgets";
 
-export function createFakeWidget(): WidgetAdapter {
-  return {};
+export type FakeWidget = WidgetAdapter & { snapshot: WidgetSnapshot | null };
+
+/** Keeps the last published snapshot. */
+export function createFakeWidget(): FakeWidget {
+  const widget: FakeWidget = {
+    snapshot: null,
+    async publishSnapshot(snapshot) {
+      widget.snapshot = snapshot;
+    },
+  };
+  return widget;
 }
