@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -25,6 +25,8 @@ type SheetProps = {
   isScrollable?: boolean;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Scrolls to this offset within `children` when they do not fit. */
+  scrollOffset?: number;
   children: ReactNode;
 };
 
@@ -36,6 +38,7 @@ export function Sheet({
   onBack,
   isScrollable = true,
   footer,
+  scrollOffset,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -48,6 +51,12 @@ export function Sheet({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (isOverflowing && scrollOffset !== undefined)
+      scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [isOverflowing, scrollOffset]);
 
   return (
     <View
@@ -112,6 +121,7 @@ export function Sheet({
             {isScrollable ? (
               <ScrollView
                 alwaysBounceVertical={false}
+                ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"
                 onContentSizeChange={(_width, height) => setContentHeight(height)}
                 onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}

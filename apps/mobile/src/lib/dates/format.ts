@@ -64,3 +64,14 @@ export function formatDueAt(dueAt: LocalDateTime, hasTime: boolean, today: Local
   const day = formatRelativeDay(getDatePart(dueAt), today);
   return hasTime ? `${day}, ${formatTime(getTimePart(dueAt))}` : day;
 }
+
+/** `formatDueAt` for the middle of a sentence: "tomorrow, 6:00 PM", but "Monday". */
+export function formatDueAtInSentence(
+  dueAt: LocalDateTime,
+  hasTime: boolean,
+  today: LocalDate,
+): string {
+  return formatDueAt(dueAt, hasTime, today).replace(/^(Yesterday|Today|Tomorrow)/, (dayName) =>
+    dayName.toLowerCase(),
+  );
+}

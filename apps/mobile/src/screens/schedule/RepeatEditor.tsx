@@ -117,5 +117,5 @@ function EndDateRow({ endsAt, firstDate, onChange }: EndDateRowProps): ReactElem
 
 const styles = StyleSheet.create({
   // As tall as the weekly form, so that the frequency control does not move under the finger.
-  editor: { minHeight: 352, gap: spacing.md },
+  editor: { minHeight: 362, gap: spacing.md },
 });

@@ -34,7 +34,8 @@ export function ScheduleForm({ draft, onChange, onEditRepeat }: ScheduleFormProp
 
   function describeReminder(): string | undefined {
     if (!draft.reminderOn) return undefined;
-    if (isReminderPast) return "That time has passed";
+    if (isReminderPast)
+      return draft.date < today ? "That day has passed" : `${formatTime(reminderTime)} has passed`;
     return draft.time ? undefined : `At ${formatTime(reminderTime)}`;
   }
 

@@ -62,6 +62,7 @@ function TaskScheduleSheet({
   const [editedDraft, setEditedDraft] = useState<ScheduleDraft | null>(null);
   const [destinationAfterScopeChoice, setDestinationAfterScopeChoice] =
     useState<Destination | null>(null);
+  const [formOffset, setFormOffset] = useState(0);
   const draft = editedDraft ?? createScheduleDraft(task, today);
   const canClearDate = task.dueAt !== null || task.state === "someday";
 
@@ -97,6 +98,7 @@ function TaskScheduleSheet({
         footer={<Button label="Done" onPress={() => setStep("form")} />}
         onBack={() => setStep("form")}
         onClose={goBack}
+        scrollOffset={0}
         subtitle={task.title}
         title="Repeat"
       >
@@ -119,11 +121,12 @@ function TaskScheduleSheet({
         )
       }
       onClose={goBack}
+      scrollOffset={step === "form" ? formOffset : 0}
       subtitle={task.title}
       title={TITLE}
     >
       <SchedulePresets onApplied={goBack} taskId={task.id} />
-      <View>
+      <View onLayout={(event) => setFormOffset(event.nativeEvent.layout.y)}>
         <GroupHeader
           action={
             canClearDate && (

@@ -1,15 +1,14 @@
-import { formatDueAt } from "@/lib/dates/format";
+import { formatDueAtInSentence } from "@/lib/dates/format";
 import type { LocalDate } from "@/lib/dates/local-date";
-import type { Task } from "@/lib/tasks/model";
+import { truncateText } from "@/lib/tasks/limits";
 import { listUndoSubjects, type UndoOffer } from "@/lib/tasks/undo";
 
 // Keeps the new date at the end of the message visible.
 const MAX_QUOTED_TITLE_LENGTH = 40;
 
 export function quoteTitle(title: string): string {
-  const codePoints = [...title];
-  if (codePoints.length <= MAX_QUOTED_TITLE_LENGTH) return `“${title}”`;
-  return `“${codePoints.slice(0, MAX_QUOTED_TITLE_LENGTH).join("").trimEnd()}…”`;
+  const shortTitle = truncateText(title, MAX_QUOTED_TITLE_LENGTH);
+  return shortTitle === title ? `“${title}”` : `“${shortTitle.trimEnd()}…”`;
 }
 
 /** Names the action and its task, or counts the tasks when there are several. */
@@ -17,7 +16,7 @@ export function describeUndoOffer(offer: UndoOffer, today: LocalDate): string {
   const subjects = listUndoSubjects(offer);
   const task = subjects.length === 1 ? subjects[0] : undefined;
   const subject = task ? quoteTitle(task.title) : `${subjects.length} tasks`;
-  const dueText = task && describeDueAt(task, today);
+  const dueText = task?.dueAt && formatDueAtInSentence(task.dueAt, task.hasTime, today);
 
   switch (offer.kind) {
     case "delete":
@@ -38,12 +37,4 @@ export function describeUndoOffer(offer: UndoOffer, today: LocalDate): string {
     case "restore":
       return `Restored ${subject}`;
   }
-}
-
-/** The due date as it reads inside a sentence. */
-function describeDueAt({ dueAt, hasTime }: Task, today: LocalDate): string | null {
-  if (!dueAt) return null;
-  return formatDueAt(dueAt, hasTime, today).replace(/^(Yesterday|Today|Tomorrow)/, (dayName) =>
-    dayName.toLowerCase(),
-  );
 }
