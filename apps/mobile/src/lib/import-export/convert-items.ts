@@ -20,7 +20,15 @@ export function convertItems(formatName: string, items: ImportedItem[], now: Dat
     const id = ownId || deriveId("import", formatName, item.identity, duplicateIndex);
     return convertItem(item, id, index, now);
   });
-  return { formatName, isBackup: false, people: [], settings: {}, ...validateTasks(tasks) };
+  const scheduleInNoteCount = items.filter((item) => item.hasScheduleInNote).length;
+  return {
+    formatName,
+    isBackup: false,
+    people: [],
+    settings: {},
+    scheduleInNoteCount,
+    ...validateTasks(tasks),
+  };
 }
 
 function convertItem(item: ImportedItem, id: string, sortIndex: number, now: Date): Task {

@@ -12,4 +12,6 @@ export type ImportContents = {
   people: Person[];
   settings: Partial<Settings>;
   skippedItems: SkippedItem[];
+  /** The number of tasks whose date or repeat was not understood and went into the note. */
+  scheduleInNoteCount?: number;
 };

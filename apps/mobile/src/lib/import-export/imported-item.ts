@@ -15,6 +15,8 @@ export type ImportedItem = {
   due?: ImportedDue;
   reminderOn?: boolean;
   repeat?: RepeatPattern;
+  /** Whether a date or repeat was not understood and is in `notes` instead. */
+  hasScheduleInNote?: boolean;
   isSomeday?: boolean;
   isCompleted?: boolean;
   createdAt?: Date;

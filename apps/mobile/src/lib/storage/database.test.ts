@@ -88,3 +88,13 @@ test.each(["", "x"])("a 4 MB record of emoji after %j reads back whole", async (
   const [record] = await reopened.readRecords("notes", z.object({ text: z.string() }));
   expect(record?.text === text).toBe(true);
 });
+
+test("an unreadable partition can be discarded and written again", async () => {
+  const storage = await createStorageWithTask();
+  storage.values.set(findTaskKey(storage), "[");
+  const database = await openDatabase(storage);
+  database.deletePartitions("active");
+  database.putRecord("active/0", { id: "a" });
+  await database.flushWrites();
+  expect(await database.readRecords("active", z.unknown())).toEqual([{ id: "a" }]);
+});

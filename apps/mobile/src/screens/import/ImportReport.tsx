@@ -12,11 +12,17 @@ const MAX_LABELS_PER_REASON = 5;
 
 export function ImportReport({ summary }: { summary: ImportSummary }): ReactElement {
   const { addedCount, updatedCount, unchangedCount } = summary.counts;
-  const { skippedItems } = summary.contents;
+  const { skippedItems, scheduleInNoteCount = 0 } = summary.contents;
   const countRows = [
     { icon: "add-circle-outline", label: "New", count: addedCount } as const,
     { icon: "refresh-outline", label: "Newer in the file", count: updatedCount } as const,
     { icon: "checkmark-done-outline", label: "Already here", count: unchangedCount } as const,
+    {
+      icon: "calendar-outline",
+      label: "Unclear date or repeat",
+      subtitle: "Kept in the task’s note",
+      count: scheduleInNoteCount,
+    } as const,
   ].filter((row) => row.count > 0);
   const skipReasons = [...new Set(skippedItems.map((item) => item.reason))];
 

@@ -54,6 +54,7 @@ function parseTodo(todo: ICAL.Component): ImportedItem {
     ],
     due,
     repeat,
+    hasScheduleInNote: repeatNote !== "",
     reminderOn: todo.getFirstSubcomponent("valarm") !== null,
     isCompleted: status ? ["COMPLETED", "CANCELLED"].includes(status) : completedAt !== undefined,
     createdAt: getInstant(todo, "created"),

@@ -46,3 +46,14 @@ test("a date that a spreadsheet made ambiguous is refused with its row", async (
     readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,scheduled,1/2/2027,"),
   ).rejects.toThrow("Row 2 has “1/2/2027” under Due date. Write it like “2027-03-05”.");
 });
+
+test.each(["3/15/2027,2:30 PM", "15/03/2027,14:30:00", "15.03.2027,14:30"])(
+  "the spreadsheet cells %s are understood",
+  async (cells) => {
+    const { tasks } = await readTestFile(
+      "tasks.csv",
+      `Title,Status,Due date,Due time\nTea,scheduled,${cells}`,
+    );
+    expect(tasks[0]?.dueAt).toBe("2027-03-15T14:30");
+  },
+);

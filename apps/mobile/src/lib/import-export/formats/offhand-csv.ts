@@ -1,7 +1,6 @@
 import Papa from "papaparse";
 
 import { getDatePart, getTimePart, joinDateTime } from "../../dates/local-date";
-import { localDateSchema, localTimeSchema } from "../../dates/schemas";
 import { taskSchema, type Person, type Task, type TaskState } from "../../tasks/model";
 import { createLabelledNote, type ImportedDue, type ImportedItem } from "../imported-item";
 import type { CsvFormat, CsvRow } from "./csv-table";
@@ -53,14 +52,14 @@ export function serializeCsv(tasks: Task[], people: ReadonlyMap<string, Person>)
 export const offhandCsv: CsvFormat = {
   name: "Offhand CSV",
   requiredColumns: ["Title", "Status", "Due date", "Due time"],
-  parseRows: (rows) => rows.map(parseRow),
+  parseRows: (rows, now) => rows.map((row) => parseRow(row, now)),
 };
 
-function parseRow(row: CsvRow): ImportedItem {
+function parseRow(row: CsvRow, now: Date): ImportedItem {
   const id = row.getCell("Id");
   const title = getText(row, "Title");
   const state = row.parseCell("Status", parseState, "collected");
-  const due = parseDue(row);
+  const due = parseDue(row, now);
   const { repeat, repeatNote } = readRecurrenceRule(row.getCell("Repeat"), due);
   const delegateNote = createLabelledNote("Delegated to", getText(row, "Delegated to"));
   return {
@@ -70,6 +69,7 @@ function parseRow(row: CsvRow): ImportedItem {
     notes: [getText(row, "Note"), repeatNote, delegateNote],
     due,
     repeat,
+    hasScheduleInNote: repeatNote !== "",
     reminderOn: /^(yes|y|true|1)$/i.test(row.getCell("Reminder")),
     isSomeday: state === "someday",
     isCompleted: state === "done" || state === "archived",
@@ -88,19 +88,10 @@ function parseState(text: string): TaskState | null {
   return taskSchema.shape.state.safeParse(text.toLowerCase()).data ?? null;
 }
 
-function parseDue(row: CsvRow): ImportedDue | undefined {
-  const date = row.parseCell("Due date", parseDate, "2027-03-05");
-  const time = row.parseCell("Due time", parseTime, "14:30");
-  return date ? { dueAt: joinDateTime(date, time), hasTime: time !== undefined } : undefined;
-}
-
-function parseDate(text: string): string | null {
-  return localDateSchema.safeParse(text.replace(/[T ]00:00(:00)?$/, "")).data ?? null;
-}
-
-function parseTime(text: string): string | null {
-  const [, time = ""] = /^(\d{1,2}:\d\d)(?::\d\d)?$/.exec(text) ?? [];
-  return localTimeSchema.safeParse(time.padStart(5, "0")).data ?? null;
+function parseDue(row: CsvRow, now: Date): ImportedDue | undefined {
+  const due = row.parseCell("Due date", (text) => parseWrittenDate(text, now), "2027-03-05");
+  const time = row.parseCell("Due time", (text) => parseWrittenTime(text, now), "14:30");
+  return due && time ? { dueAt: joinDateTime(getDatePart(due.dueAt), time), hasTime: true } : due;
 }
 
 function parseSubtask(line: string): ImportedItem {

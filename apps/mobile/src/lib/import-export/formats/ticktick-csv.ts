@@ -42,6 +42,7 @@ function parseRow(row: CsvRow): ImportedItem {
     notes: [note.trim(), repeatNote, createLabelledNote("Tags", row.getCell("Tags"))],
     due,
     repeat,
+    hasScheduleInNote: repeatNote !== "",
     reminderOn: row.getCell("Reminder") !== "",
     // A reopened task keeps its Completed Time, so only Status counts.
     isCompleted: row.parseCell("Status", parseIsCompleted, "0"),

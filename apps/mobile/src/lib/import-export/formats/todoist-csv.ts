@@ -37,15 +37,13 @@ function parseTaskRow(row: CsvRow, now: Date): ImportedItem {
   const description = row.getCell("DESCRIPTION");
   const dateText = row.getCell("DATE");
   const plan = dateText ? parseTodoistDate(dateText, now) : null;
+  const dateNote = plan ? "" : createLabelledNote("Date", dateText);
   return {
     identity: JSON.stringify([title, description, dateText]),
     title,
-    notes: [
-      description,
-      plan ? "" : createLabelledNote("Date", dateText),
-      createLabelledNote("Deadline", row.getCell("DEADLINE")),
-    ],
+    notes: [description, dateNote, createLabelledNote("Deadline", row.getCell("DEADLINE"))],
     ...plan,
+    hasScheduleInNote: dateNote !== "",
     reminderOn: plan?.due.hasTime,
     children: [],
   };

@@ -1,16 +1,8 @@
-import { casual, type ParsedResult } from "chrono-node/en";
-
-import {
-  getDatePart,
-  getTimePart,
-  joinDateTime,
-  toLocalDate,
-  toLocalDateTime,
-  type LocalTime,
-} from "../../dates/local-date";
+import { getDatePart, joinDateTime, toLocalDate } from "../../dates/local-date";
 import type { RepeatCadence, RepeatPattern } from "../../tasks/model";
 import { FREQUENCY_UNITS, getFirstOccurrence } from "../../tasks/recurrence";
 import type { ImportedDue } from "../imported-item";
+import { parseWrittenDate, parseWrittenTime } from "./written-dates";
 
 type TodoistPlan = { due: ImportedDue; repeat?: RepeatPattern };
 
@@ -25,39 +17,20 @@ const WEEKDAY_NAMES = [
 ];
 const WORKDAYS = [1, 2, 3, 4, 5];
 
-// 01/02/2027 is January or February, depending on who wrote it.
-const AMBIGUOUS_DATE_PATTERN = /(^|\s)(0?[1-9]|1[0-2])[./-](0?[1-9]|1[0-2])(?!\d)/;
-
 /** Reads Todoist's free-text DATE. Returns `null` unless all of `text` is understood. */
 export function parseTodoistDate(text: string, now: Date): TodoistPlan | null {
   const [cadenceText = "", timeText] = text.toLowerCase().split(/ (?:at|@) (.*)/);
   const cadence = parseCadence(cadenceText);
-  if (!cadence) return parseSingleDate(text, now);
+  if (!cadence) {
+    const due = parseWrittenDate(text, now);
+    return due && { due };
+  }
 
-  const time = timeText === undefined ? undefined : parseTime(timeText, now);
+  const time = timeText === undefined ? undefined : parseWrittenTime(timeText, now);
   if (time === null) return null;
   const repeat = { ...cadence, endsAt: null };
   const date = getDatePart(getFirstOccurrence(repeat, toLocalDate(now)));
   return { due: { dueAt: joinDateTime(date, time), hasTime: time !== undefined }, repeat };
-}
-
-function parseSingleDate(text: string, now: Date): TodoistPlan | null {
-  const components = AMBIGUOUS_DATE_PATTERN.test(text) ? null : parseWholeText(text, now);
-  if (!components) return null;
-  const hasTime = components.isCertain("hour");
-  const dateTime = toLocalDateTime(components.date());
-  return { due: { dueAt: hasTime ? dateTime : joinDateTime(getDatePart(dateTime)), hasTime } };
-}
-
-function parseTime(text: string, now: Date): LocalTime | null {
-  const components = parseWholeText(`at ${text}`, now);
-  const isOnlyTime = components?.isCertain("hour") && !components.isCertain("day");
-  return components && isOnlyTime ? getTimePart(toLocalDateTime(components.date())) : null;
-}
-
-function parseWholeText(text: string, now: Date): ParsedResult["start"] | null {
-  const [result] = casual.parse(text, now);
-  return result?.text === text && !result.end ? result.start : null;
 }
 
 function parseCadence(text: string): RepeatCadence | null {

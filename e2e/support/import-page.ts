@@ -1,0 +1,9 @@
+import { Buffer } from "node:buffer";
+
+import type { Page } from "@playwright/test";
+
+export async function chooseImportFile(page: Page, name: string, text: string): Promise<void> {
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: /^Choose (a|another) file$/ }).tap();
+  await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
+}
