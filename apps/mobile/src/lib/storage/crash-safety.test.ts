@@ -2,7 +2,12 @@ import fc from "fast-check";
 
 import { createFakeStorage } from "../../../test/fake-storage";
 import { applyRandomAction, randomActions } from "../../../test/random-actions";
-import { openTestCore, readAllRecords } from "../../../test/test-core";
+import {
+  listActiveTitles,
+  openTestCore,
+  readAllRecords,
+  relaunchTestCore,
+} from "../../../test/test-core";
 
 test("after a crash between any two writes, a commit is either whole or absent", async () => {
   await fc.assert(
@@ -31,3 +36,19 @@ test("after a crash between any two writes, a commit is either whole or absent",
     { numRuns: 25 },
   );
 });
+
+test.each([0, 1, 2, 3])(
+  "an edit repeated after a crash at write %i is saved",
+  async (writeCount) => {
+    const crashed = await relaunchTestCore(await openTestCore([{ id: "a" }]));
+    crashed.storage.remainingWriteCount = writeCount;
+    crashed.taskActions.renameTask("a", "Interrupted");
+    await Promise.allSettled([crashed.database.flushWrites()]);
+    crashed.database.stopRetrying();
+
+    const relaunched = await openTestCore([], createFakeStorage(crashed.storage.values));
+    relaunched.taskActions.renameTask("a", "Repeated");
+
+    expect(listActiveTitles(await relaunchTestCore(relaunched))).toEqual(["Repeated"]);
+  },
+);

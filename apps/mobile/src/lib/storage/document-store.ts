@@ -86,6 +86,8 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
       for (const [key] of entries) unreferencedKeys.add(key);
       throw error;
     }
+    // An interrupted write of an earlier launch may have left these same keys behind.
+    for (const [key] of entries) unreferencedKeys.delete(key);
     for (const key of listKeys([...texts.keys()])) unreferencedKeys.add(key);
     manifest = nextManifest;
     await removeUnreferencedKeys();
