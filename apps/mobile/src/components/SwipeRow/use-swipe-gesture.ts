@@ -47,7 +47,7 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
   const stage = useSharedValue<SwipeStage>("closed");
   const origin = useSharedValue({ touchX: 0, offset: 0 });
 
-  const { isLocked } = group;
+  const { isLocked, isSwiping } = group;
   const leftRules = getSwipeRules(swipes.left);
   const rightRules = getSwipeRules(swipes.right);
 
@@ -58,9 +58,11 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
     });
   };
 
-  function closeRow(): void {
+  const closeRow = (): void => {
+    "worklet";
+    stage.set("closed");
     offset.set(createCloseAnimation());
-  }
+  };
 
   function showPanes(): void {
     group.setOpenRow({ id: rowId, close: closeRow });
@@ -110,11 +112,12 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
     })
     .onBegin((event) => {
       "worklet";
-      origin.set({ touchX: event.absoluteX, offset: offset.get() });
+      origin.set({ touchX: event.absoluteX, offset: stage.get() === "menu" ? offset.get() : 0 });
     })
     .onStart(() => {
       "worklet";
-      if (origin.get().offset === 0) stage.set("closed");
+      if (stage.get() === "action") stage.set("closed");
+      isSwiping.set(true);
       scheduleOnRN(showPanes);
     })
     .onUpdate((event) => {
@@ -123,13 +126,14 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
     })
     .onEnd((event, isReleased) => {
       "worklet";
+      isSwiping.set(false);
       if (isReleased) followTouch(event.absoluteX);
       const direction = offset.get() > 0 ? "right" : "left";
       const rules = direction === "right" ? rightRules : leftRules;
       const fullOffset = Math.sign(offset.get()) * rowWidth.get();
 
       if (!isReleased || rules === null || stage.get() === "closed") {
-        offset.set(createCloseAnimation());
+        closeRow();
       } else if (stage.get() === "menu") {
         offset.set(withTiming(fullOffset * rules.menuWidth, timings.enter));
       } else {

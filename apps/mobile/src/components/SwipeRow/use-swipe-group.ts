@@ -7,14 +7,20 @@ type OpenRow = { id: string; close: () => void };
 export type SwipeGroup = {
   /** While true, no row starts a swipe. */
   isLocked: SharedValue<boolean>;
+  /** True while a finger moves a row. */
+  isSwiping: SharedValue<boolean>;
   setOpenRow: (row: OpenRow) => void;
   closeOpenRow: () => void;
 };
 
-function createSwipeGroup(isLocked: SharedValue<boolean>): SwipeGroup {
+function createSwipeGroup(
+  isLocked: SharedValue<boolean>,
+  isSwiping: SharedValue<boolean>,
+): SwipeGroup {
   let openRow: OpenRow | null = null;
   return {
     isLocked,
+    isSwiping,
     setOpenRow(row) {
       if (openRow?.id !== row.id) openRow?.close();
       openRow = row;
@@ -28,6 +34,7 @@ function createSwipeGroup(isLocked: SharedValue<boolean>): SwipeGroup {
 
 export function useSwipeGroup(): SwipeGroup {
   const isLocked = useSharedValue(false);
-  const [group] = useState(() => createSwipeGroup(isLocked));
+  const isSwiping = useSharedValue(false);
+  const [group] = useState(() => createSwipeGroup(isLocked, isSwiping));
   return group;
 }

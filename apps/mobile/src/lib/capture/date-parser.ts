@@ -1,0 +1,32 @@
+import type { Chrono, Refiner } from "chrono-node/en";
+
+const LAST_IMPLIED_AFTERNOON_HOUR = 6;
+const EARLY_HOUR_PATTERN = /morning|\b0\d:/i;
+
+/** In a task, "at 3" means 15:00. chrono reads it as 03:00. */
+const afternoonRefiner: Refiner = {
+  refine(context, results) {
+    if (EARLY_HOUR_PATTERN.test(context.text)) return results;
+    for (const { start } of results) {
+      const hour = start.get("hour") ?? 0;
+      const isAmbiguous = start.isCertain("hour") && !start.isCertain("meridiem");
+      if (isAmbiguous && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR)
+        start.assign("hour", hour + 12);
+    }
+    return results;
+  },
+};
+
+let parser: Chrono | undefined;
+
+/** Loads chrono's English locale on first use, which keeps its modules out of the launch path. */
+export function getDateParser(): Chrono {
+  if (!parser) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
+    const chrono: typeof import("chrono-node/en") = require("chrono-node/en");
+    parser = chrono.casual.clone();
+    // It must run before the refiner that moves a past time to the next day.
+    parser.refiners.unshift(afternoonRefiner);
+  }
+  return parser;
+}

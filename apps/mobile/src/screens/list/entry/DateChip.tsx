@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Chip } from "@/components/Chip";
+import { type DateSuggestion, findDateSuggestion } from "@/lib/capture/date-suggestion";
+import { formatDueAt } from "@/lib/dates/format";
+import { parseLocalDateTime } from "@/lib/dates/local-date";
+import { useRuntime } from "@/runtime/runtime-context";
+import { spacing } from "@/theme";
+
+import { ICON_COLUMN_WIDTH_PT } from "./TitleField";
+
+type DateChipProps = { text: string; onAccept: (suggestion: DateSuggestion) => void };
+
+/** Offers the date that `text` names, if any. */
+export function DateChip({ text, onAccept }: DateChipProps): ReactElement | null {
+  const { now, today } = useStore(useRuntime().clock);
+  const suggestion = findDateSuggestion(text, parseLocalDateTime(now));
+  if (!suggestion) return null;
+
+  const { dueAt, hasTime } = suggestion.schedule;
+  return (
+    <View style={styles.row}>
+      <Chip
+        icon={hasTime ? "alarm-outline" : "calendar-clear-outline"}
+        label={`Schedule for ${formatDueAt(dueAt, hasTime, today)}`}
+        onPress={() => onAccept(suggestion)}
+        size="large"
+        tone="schedule"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginTop: -spacing.sm,
+    paddingStart: ICON_COLUMN_WIDTH_PT,
+    paddingEnd: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,56 @@
+import { useStore } from "zustand";
+
+import type { IconName } from "@/components/Icon";
+import { formatDueAt } from "@/lib/dates/format";
+import { truncateText } from "@/lib/tasks/limits";
+import type { Task } from "@/lib/tasks/model";
+import { countOpenSubtasks, isOpen } from "@/lib/tasks/queries";
+import { useRuntime } from "@/runtime/runtime-context";
+import { getRepeatLabel } from "@/screens/schedule/describe-repeat";
+import { describeShare } from "@/screens/sharing/describe-share";
+import type { ColorName } from "@/theme";
+
+import { useDelegateName } from "./use-delegate-name";
+import { type DueStatus, useDueStatus } from "./use-due-status";
+
+export type MetadataSegment = {
+  text: string;
+  /** Replaces `text` for a screen reader, which conveys neither `icon` nor `color`. */
+  spokenText?: string;
+  icon?: IconName;
+  color?: ColorName;
+};
+
+const DUE_COLORS: Partial<Record<DueStatus, ColorName>> = { overdue: "error", today: "primary" };
+const MAX_NOTE_PREVIEW_LENGTH = 120;
+
+/** The parts of a row's second line, most important first, because its end can be cut off. */
+export function useMetadataSegments(task: Task): MetadataSegment[] {
+  const today = useStore(useRuntime().clock, (state) => state.today);
+  const dueStatus = useDueStatus(task);
+  const delegateName = useDelegateName(task);
+  if (!isOpen(task)) return [];
+
+  const segments: MetadataSegment[] = [];
+  if (task.dueAt) {
+    const text = formatDueAt(task.dueAt, task.hasTime, today);
+    const spokenText = dueStatus === "overdue" ? `overdue, ${text}` : text;
+    segments.push({ text, spokenText, color: DUE_COLORS[dueStatus] });
+  }
+  for (const text of [delegateName, describeShare(task)]) {
+    if (text) segments.push({ text });
+  }
+  if (task.repeatRule) {
+    const text = getRepeatLabel(task.repeatRule);
+    segments.push({ text, spokenText: `repeats ${text}`, icon: "repeat" });
+  }
+  if (task.subtasks.length > 0) {
+    const text = `${task.subtasks.length - countOpenSubtasks(task)} of ${task.subtasks.length}`;
+    segments.push({ text, spokenText: `${text} subtasks done`, icon: "list" });
+  }
+  const [firstNoteLine] = truncateText(task.note?.trim() ?? "", MAX_NOTE_PREVIEW_LENGTH).split(
+    "\n",
+  );
+  if (firstNoteLine) segments.push({ text: firstNoteLine });
+  return segments;
+}
