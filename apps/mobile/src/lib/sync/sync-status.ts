@@ -1,0 +1,23 @@
+import type { SkippedRecord } from "./sync-context";
+import { hasErrorCode } from "./sync-store";
+import { AccountChangedError } from "./zone";
+
+export type SyncPhase =
+  | "off"
+  | "syncing"
+  | "up-to-date"
+  | "offline"
+  | "signed-out"
+  | "storage-full"
+  | "account-changed"
+  | "failed";
+
+export type SyncStatus = { phase: SyncPhase; skippedRecords: readonly SkippedRecord[] };
+
+export function getFailurePhase(error: unknown): SyncPhase {
+  if (error instanceof AccountChangedError) return "account-changed";
+  if (hasErrorCode(error, "offline")) return "offline";
+  if (hasErrorCode(error, "signed-out")) return "signed-out";
+  if (hasErrorCode(error, "quota-exceeded")) return "storage-full";
+  return "failed";
+}

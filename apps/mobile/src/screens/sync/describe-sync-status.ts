@@ -1,0 +1,57 @@
+import type { IconName } from "@/components/Icon";
+import type { SyncPhase, SyncStatus } from "@/lib/sync/sync-status";
+import type { ColorName } from "@/theme";
+
+type StatusDescription = { label: string; icon: IconName; color?: ColorName; hint?: string };
+
+export const ACCOUNT_CHANGE_MESSAGE =
+  "Sync is paused. Merge the tasks on this device with those in the new account, or turn sync off to keep them apart.";
+
+const PHASE_DESCRIPTIONS: Record<SyncPhase, StatusDescription> = {
+  off: { label: "Off", icon: "cloud-outline" },
+  syncing: { label: "Syncing…", icon: "cloud-outline" },
+  "up-to-date": { label: "Up to date", icon: "cloud-done-outline" },
+  offline: {
+    label: "Offline",
+    icon: "cloud-offline-outline",
+    hint: "Your changes are saved here and will sync when you’re back online.",
+  },
+  "signed-out": {
+    label: "Not signed in to iCloud",
+    icon: "cloud-offline-outline",
+    color: "defer",
+    hint: "In the Settings app, sign in to iCloud and allow Offhand to use it.",
+  },
+  "storage-full": {
+    label: "iCloud storage is full",
+    icon: "cloud-offline-outline",
+    color: "error",
+    hint: "Your changes are saved here and will sync when you free up space in iCloud.",
+  },
+  "account-changed": {
+    label: "iCloud account changed",
+    icon: "cloud-offline-outline",
+    color: "defer",
+    hint: ACCOUNT_CHANGE_MESSAGE,
+  },
+  failed: {
+    label: "Can’t sync right now",
+    icon: "cloud-offline-outline",
+    color: "defer",
+    hint: "Your changes are saved here, and Offhand will keep trying.",
+  },
+};
+
+export function describeSyncStatus({ phase, skippedRecords }: SyncStatus): StatusDescription {
+  const description = PHASE_DESCRIPTIONS[phase];
+  return { ...description, hint: description.hint ?? describeSkippedRecords(skippedRecords) };
+}
+
+function describeSkippedRecords(skippedRecords: SyncStatus["skippedRecords"]): string | undefined {
+  const count = skippedRecords.length;
+  if (count === 0) return undefined;
+  const items = count === 1 ? "1 item" : `${count.toLocaleString()} items`;
+  return skippedRecords.some((record) => record.reason === "newer-format")
+    ? `Update Offhand to sync ${items} from a newer version.`
+    : `Skipped ${items} in iCloud that Offhand can’t read. Everything else syncs.`;
+}

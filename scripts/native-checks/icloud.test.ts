@@ -1,0 +1,64 @@
+import assert from "node:assert/strict";
+import { execSync } from "node:child_process";
+import { test } from "node:test";
+
+import appConfig from "../../apps/mobile/app.config";
+import { MOBILE_DIRECTORY } from "../workspace";
+import { readEntitlements, readProjectFile } from "./prebuild-output";
+
+const SWIFT_DIRECTORY = "modules/offhand-cloudkit/ios";
+
+const EXPECTED_FAILURE_CODES = {
+  changeTokenExpired: "token-expired",
+  limitExceeded: "batch-too-large",
+  networkFailure: "offline",
+  networkUnavailable: "offline",
+  notAuthenticated: "signed-out",
+  quotaExceeded: "quota-exceeded",
+  serverRecordChanged: "conflict",
+  unknownItem: "record-not-found",
+  userDeletedZone: "zone-not-found",
+  zoneNotFound: "zone-not-found",
+};
+
+function listCaptures(text: string, pattern: RegExp): (string | undefined)[] {
+  return [...text.matchAll(pattern)].map((match) => match[1]);
+}
+
+test("iOS is entitled to use CloudKit", () => {
+  assert.deepEqual(readEntitlements()["com.apple.developer.icloud-services"], ["CloudKit"]);
+});
+
+test("the only iCloud container is named after the bundle identifier", () => {
+  assert.deepEqual(readEntitlements()["com.apple.developer.icloud-container-identifiers"], [
+    `iCloud.${appConfig.ios?.bundleIdentifier}`,
+  ]);
+});
+
+test("the CloudKit module is autolinked on iOS", () => {
+  const output = execSync("npx expo-modules-autolinking resolve --platform apple --json", {
+    cwd: MOBILE_DIRECTORY,
+    encoding: "utf8",
+  });
+
+  assert.match(output, /"podName":"OffhandCloudKit"/);
+  assert.match(output, /"OffhandCloudKitModule"/);
+});
+
+test("the Swift module implements every SyncStore method", () => {
+  const interfaceSource = readProjectFile("src/lib/sync/sync-store.ts");
+  const moduleSource = readProjectFile(`${SWIFT_DIRECTORY}/OffhandCloudKitModule.swift`);
+  const methodNames = listCaptures(interfaceSource, /^ {2}(\w+)\(.*\): Promise</gm);
+
+  assert.ok(methodNames.includes("fetchChanges"));
+  assert.deepEqual(listCaptures(moduleSource, /AsyncFunction\("(\w+)"\)/g), methodNames);
+});
+
+for (const [cloudKitCode, failureCode] of Object.entries(EXPECTED_FAILURE_CODES)) {
+  test(`the Swift module reports ${cloudKitCode} as ${failureCode}`, () => {
+    assert.match(
+      readProjectFile(`${SWIFT_DIRECTORY}/SyncFailure.swift`),
+      new RegExp(`case .*\\.${cloudKitCode}\\b.*:\\s+return "${failureCode}"`),
+    );
+  });
+}
