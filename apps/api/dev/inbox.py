@@ -1,6 +1,7 @@
 """Holds the messages that the fakes capture, in this process's memory."""
 
 import logging
+import re
 from dataclasses import dataclass
 from typing import Literal
 
@@ -29,3 +30,8 @@ def list_messages(recipient: str = "") -> list[CapturedMessage]:
 
 def clear_messages() -> None:
     _messages.clear()
+
+
+def extract_code(text: str) -> str:
+    codes: list[str] = re.findall(r"\b\d{6}\b", text)
+    return codes[0]

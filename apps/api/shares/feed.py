@@ -24,8 +24,6 @@ class FeedPage:
 
 def append_to_feeds(*, shares: Sequence[Share], locked_users: Mapping[UUID, User]) -> None:
     """Move `shares` to the end of both participants' feeds. `locked_users` is from lock_users."""
-    if not shares:
-        return
     entries = []
     for share in shares:
         for user in (locked_users[share.sender_id], locked_users[share.recipient_id]):

@@ -15,11 +15,12 @@ def list_blocks(*, user: User) -> QuerySet[Block]:
 
 @transaction.atomic
 def block_user(*, user: User, blocked_id: UUID) -> None:
-    blocked = lock_users(actor=user, other_ids=[blocked_id]).get(blocked_id)
+    locked_users = lock_users(actor=user, other_ids=[blocked_id])
+    blocked = locked_users.get(blocked_id)
     if blocked is None or blocked.deleted_at or blocked == user:
         raise ApiError(ErrorCode.NOT_FOUND)
     Block.objects.get_or_create(blocker=user, blocked=blocked)
-    decline_pending_shares(recipient=user, sender=blocked)
+    decline_pending_shares(recipient=user, sender=blocked, locked_users=locked_users)
 
 
 def unblock_user(*, user: User, blocked_id: UUID) -> None:

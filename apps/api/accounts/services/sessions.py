@@ -30,7 +30,10 @@ def find_session(*, token: str) -> Session | None:
         session = Session.objects.select_related("user").get(id=session_id)
     except (TokenError, Session.DoesNotExist):
         return None
-    return session if session.expires_at > timezone.now() else None
+    # A sign-in that overlaps an account's deletion can leave a session behind.
+    if session.user.deleted_at or session.expires_at <= timezone.now():
+        return None
+    return session
 
 
 def extend_session(*, session: Session) -> None:

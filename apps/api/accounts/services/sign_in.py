@@ -58,9 +58,10 @@ def verify_code(*, identifier: str, code: str, client_address: str) -> Session:
         ][:MAX_CODES_PER_ATTEMPT]
 
         if any(secrets.compare_digest(candidate.code_hash, code_hash) for candidate in candidates):
-            SignInCode.objects.filter(identifier=identifier).delete()
             user, _ = User.objects.get_or_create(identifier=identifier)
-            return create_session(user=user)
+            session = create_session(user=user)
+            SignInCode.objects.filter(identifier=identifier).delete()
+            return session
 
         if candidates:
             SignInCode.objects.filter(id__in=[candidate.id for candidate in candidates]).update(

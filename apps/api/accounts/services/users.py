@@ -10,7 +10,7 @@ from core.errors import ApiError, ErrorCode
 def lock_users(*, actor: User, other_ids: Iterable[UUID] = ()) -> dict[UUID, User]:
     """Lock the rows of `actor` and `other_ids` until the next commit, and return those that exist.
 
-    Every write to a user's data starts here. Locking in id order rules out deadlocks.
+    Every write to a share starts here. Locking in id order rules out deadlocks.
     """
     queryset = User.objects.select_for_update().filter(id__in=[actor.id, *other_ids])
     users = {user.id: user for user in queryset.order_by("id")}

@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.core.management import BaseCommand, CommandError, call_command
 from django.db import OperationalError, connection
 
@@ -18,7 +19,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: object, **options: object) -> None:
         try:
-            create_database_if_missing()
+            create_database_if_missing(settings.DATABASE_URL)
         except OperationalError as error:
             address = "{HOST}:{PORT}".format_map(connection.settings_dict)
             raise CommandError(
