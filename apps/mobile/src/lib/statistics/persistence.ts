@@ -5,7 +5,7 @@ import type { Database } from "../storage/database";
 import { getHashPartition } from "../storage/hash-partition";
 import { isEmptyStat, type DailyStat, type DailyStats } from "./daily-stats";
 
-export const STATISTICS_PATH = "statistics";
+const STATISTICS_PATH = "statistics";
 
 // Five years of history make partitions of about 10 KB.
 const PARTITION_COUNT = 8;
@@ -24,4 +24,8 @@ export function writeDailyStat(database: Database, stat: DailyStat): void {
   const partition = getHashPartition(STATISTICS_PATH, date, PARTITION_COUNT);
   if (isEmptyStat(stat)) database.deleteRecord(partition, date);
   else database.putRecord(partition, { id: date, completed, created });
+}
+
+export function deleteDailyStats(database: Database): void {
+  database.deletePartitions(STATISTICS_PATH);
 }

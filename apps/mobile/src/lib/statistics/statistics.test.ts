@@ -153,6 +153,13 @@ test("merging a task that the unloaded archive already holds counts it once", as
   expect(getCompletedCount(app, "2027-01-05")).toBe(1);
 });
 
+test("a damaged cache is replaced by a recount", async () => {
+  const storage = copyStorageWithDamage(await launchSeededApp([LATE_EVENING_TASK]), "statistics");
+  const app = await relaunchApp(await launchApp(storage));
+  expect(getCompletedCount(app, "2027-01-05")).toBe(1);
+  expect(app.tasks.store.getState().isArchiveLoaded).toBe(false);
+});
+
 test("a rebuild that cannot read the archive reports it and keeps the old totals", async () => {
   const storage = copyStorageWithDamage(await launchSeededApp([LATE_EVENING_TASK]), "archive");
   setTimeZone("Europe/Berlin");

@@ -13,7 +13,7 @@ import {
   type DailyStat,
   type DailyStats,
 } from "./daily-stats";
-import { readDailyStats, writeDailyStat } from "./persistence";
+import { deleteDailyStats, readDailyStats, writeDailyStat } from "./persistence";
 
 export type StatisticsState = {
   dailyStats: DailyStats;
@@ -33,11 +33,12 @@ const validitySchema = z.object({ timeZoneKey: z.string().nullable() });
 
 export async function openStatistics({ database, clock, tasks }: AppCore): Promise<Statistics> {
   const [storedStats, validity] = await Promise.all([
-    readDailyStats(database),
+    // The totals are derived, so an unreadable cache is rebuilt instead of failing the launch.
+    readDailyStats(database).catch(() => null),
     openPersistedStore(database, "statistics", validitySchema, { timeZoneKey: null }),
   ]);
   const store = createStore<StatisticsState>(() => ({
-    dailyStats: storedStats,
+    dailyStats: storedStats ?? {},
     hasRebuildFailed: false,
   }));
 
@@ -83,7 +84,8 @@ export async function openStatistics({ database, clock, tasks }: AppCore): Promi
         if (state.isArchiveLoaded && !previousState.isArchiveLoaded) recountTasks();
       }),
     ];
-    if (validity.getState().timeZoneKey !== getTimeZoneKey()) void rebuildCache();
+    if (!storedStats) deleteDailyStats(database);
+    if (!storedStats || validity.getState().timeZoneKey !== getTimeZoneKey()) void rebuildCache();
     return () => stopFunctions.forEach((stopFunction) => stopFunction());
   }
 
