@@ -1,19 +1,17 @@
 import { toLocalDate, type LocalDate } from "../dates/local-date";
+import { mergeIntoOrder } from "../merge-into-order";
 import type { Task, TaskChange } from "../tasks/model";
 import { normalizeSearchText } from "./search-text";
 
 /** An archived task with the values that sorting, grouping and searching need, computed once. */
 export type HistoryEntry = {
-  type: "task";
   task: Task;
   completedAtMs: number;
   date: LocalDate;
   searchText: string;
 };
 
-export type DayHeader = { type: "day"; date: LocalDate; taskCount: number };
-
-export type HistoryItem = DayHeader | HistoryEntry;
+export type HistoryDay = { date: LocalDate; taskCount: number };
 
 /** Returns the entries of `tasks`, newest first. */
 export function createEntries(tasks: Iterable<Task>): HistoryEntry[] {
@@ -30,28 +28,24 @@ export function updateEntries(
   if (removedTasks.size === 0 && addedTasks.length === 0) return entries;
 
   const unchangedEntries = entries.filter((entry) => !removedTasks.has(entry.task));
-  return [...unchangedEntries, ...addedTasks.map(createEntry)].sort(compareEntries);
+  return mergeIntoOrder(unchangedEntries, addedTasks.map(createEntry), compareEntries);
 }
 
-/** Inserts a header before the entries of each day. */
-export function groupEntriesByDay(entries: readonly HistoryEntry[]): HistoryItem[] {
-  const items: HistoryItem[] = [];
-  let header: DayHeader | undefined;
-  for (const entry of entries) {
-    if (header?.date !== entry.date) {
-      header = { type: "day", date: entry.date, taskCount: 0 };
-      items.push(header);
-    }
-    header.taskCount += 1;
-    items.push(entry);
-  }
-  return items;
+/** Returns the day whose first entry is at `index`, or `null` if that entry continues a day. */
+export function getDayStartingAt(
+  entries: readonly HistoryEntry[],
+  index: number,
+): HistoryDay | null {
+  const date = entries[index]?.date;
+  if (date === undefined || date === entries[index - 1]?.date) return null;
+  let taskCount = 1;
+  while (entries[index + taskCount]?.date === date) taskCount += 1;
+  return { date, taskCount };
 }
 
 function createEntry(task: Task): HistoryEntry {
   const completedAt = new Date(task.completedAt ?? task.createdAt);
   return {
-    type: "task",
     task,
     completedAtMs: completedAt.getTime(),
     date: toLocalDate(completedAt),

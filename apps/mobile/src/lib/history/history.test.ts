@@ -1,7 +1,7 @@
 import type { TaskSeed } from "../../../test/factories";
 import { openTestCore, relaunchTestCore } from "../../../test/test-core";
 import { setTimeZone } from "../../../test/time-zone";
-import { groupEntriesByDay } from "./entries";
+import { getDayStartingAt } from "./entries";
 import { createHistory, type History } from "./history";
 
 const ARCHIVED_SEEDS: TaskSeed[] = [
@@ -26,9 +26,10 @@ async function startHistory(seeds: TaskSeed[]) {
 }
 
 function listItems(history: History) {
-  return groupEntriesByDay(history.store.getState().entries).map((item) =>
-    item.type === "day" ? `${item.date}: ${item.taskCount}` : item.task.title,
-  );
+  return history.store.getState().entries.flatMap(({ task }, index, entries) => {
+    const day = getDayStartingAt(entries, index);
+    return day ? [`${day.date}: ${day.taskCount}`, task.title] : [task.title];
+  });
 }
 
 test("archived tasks are grouped by local day, newest first", async () => {

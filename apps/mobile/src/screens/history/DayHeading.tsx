@@ -5,13 +5,11 @@ import { useStore } from "zustand";
 import { formatCount } from "@/components/format-count";
 import { Text } from "@/components/Text";
 import { formatDayHeading } from "@/lib/dates/format";
-import type { LocalDate } from "@/lib/dates/local-date";
+import type { HistoryDay } from "@/lib/history/entries";
 import { useRuntime } from "@/runtime/runtime-context";
 import { sizes, spacing } from "@/theme";
 
-type DayHeadingProps = { date: LocalDate; taskCount: number };
-
-export function DayHeading({ date, taskCount }: DayHeadingProps): ReactElement {
+export function DayHeading({ date, taskCount }: HistoryDay): ReactElement {
   const today = useStore(useRuntime().clock, (state) => state.today);
   const dayName = formatDayHeading(date, today);
   return (

@@ -1,17 +1,14 @@
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
-import { SearchField } from "@/components/SearchField";
 import { TabScreen } from "@/components/TabScreen";
 import { createHistory } from "@/lib/history/history";
 import { useRuntime } from "@/runtime/runtime-context";
-import { sizes, spacing } from "@/theme";
 
-import { HistoryList } from "./HistoryList";
 import { HistoryMessage } from "./HistoryMessage";
 import { HistorySkeleton } from "./HistorySkeleton";
+import { SearchableHistory } from "./SearchableHistory";
 
 export function HistoryScreen(): ReactElement {
   const runtime = useRuntime();
@@ -19,23 +16,12 @@ export function HistoryScreen(): ReactElement {
   useEffect(() => history.start(), [history]);
   const status = useStore(history.store, (state) => state.status);
   const entries = useStore(history.store, (state) => state.entries);
-  const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
 
-  const hasEntries = entries.length > 0;
   return (
     <TabScreen backgroundColor="surface" isScrollable={false} title="History">
-      {(status === "loading" || hasEntries) && (
-        <SearchField
-          onChangeText={setQuery}
-          placeholder="Search history"
-          style={styles.searchField}
-          value={query}
-        />
-      )}
-      {hasEntries && <HistoryList entries={entries} query={deferredQuery} />}
       {status === "loading" && <HistorySkeleton />}
-      {status === "loaded" && !hasEntries && (
+      {status === "loaded" && entries.length > 0 && <SearchableHistory entries={entries} />}
+      {status === "loaded" && entries.length === 0 && (
         <HistoryMessage
           icon="time-outline"
           message="Pull up at the end of your list to clear done tasks. They are kept here."
@@ -55,7 +41,3 @@ export function HistoryScreen(): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchField: { marginHorizontal: sizes.listMargin, marginBottom: spacing.xs },
-});

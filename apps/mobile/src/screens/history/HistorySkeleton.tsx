@@ -14,6 +14,7 @@ export function HistorySkeleton(): ReactElement {
   const styles = useStyles();
   return (
     <View accessible aria-label="Loading history" role="progressbar" style={styles.container}>
+      <View style={[styles.shape, styles.searchField]} />
       {TITLE_WIDTHS_BY_DAY.map((titleWidths, dayIndex) => (
         <View key={dayIndex} style={{ opacity: 1 - dayIndex / TITLE_WIDTHS_BY_DAY.length }}>
           <View style={[styles.shape, styles.heading]} />
@@ -37,6 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, height: sizes.listRowHeight },
   texts: { flex: 1, gap: spacing.sm },
   shape: { borderRadius: radii.full, backgroundColor: colors.fill },
+  searchField: { height: sizes.touchTarget, marginBottom: spacing.xs, borderRadius: radii.field },
   heading: { width: 96, height: 16, marginTop: 18, marginBottom: 6 },
   icon: { width: sizes.stateIcon, height: sizes.stateIcon },
   title: { height: 14 },

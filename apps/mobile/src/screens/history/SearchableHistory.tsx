@@ -1,67 +1,89 @@
-import { type ReactElement, useMemo, useState } from "react";
-import { FlatList, Keyboard, type ListRenderItemInfo, StyleSheet } from "react-native";
+import { useScrollToTop } from "expo-router";
+import { type ReactElement, useMemo, useRef, useState } from "react";
+import {
+  FlatList,
+  Keyboard,
+  type ListRenderItemInfo,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/SearchField";
 import { useSwipeGroup } from "@/components/SwipeRow";
-import { groupEntriesByDay, type HistoryEntry, type HistoryItem } from "@/lib/history/entries";
+import { getDayStartingAt, type HistoryEntry } from "@/lib/history/entries";
 import { getNoteExcerpt, searchEntries } from "@/lib/history/search";
-import { parseSearchTerms } from "@/lib/history/search-text";
+import { sizes, spacing } from "@/theme";
 
 import { ArchivedTaskDialog } from "./ArchivedTaskDialog";
 import { DayHeading } from "./DayHeading";
-import { HistoryMessage } from "./HistoryMessage";
 import { HistoryRow } from "./HistoryRow";
-
-type HistoryListProps = { entries: readonly HistoryEntry[]; query: string };
+import { createSearchState } from "./search-state";
 
 const UNDO_BAR_CLEARANCE = 88;
 
-export function HistoryList({ entries, query }: HistoryListProps): ReactElement {
+export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[] }): ReactElement {
+  const listRef = useRef<FlatList<HistoryEntry>>(null);
+  useScrollToTop(listRef);
   const swipeGroup = useSwipeGroup();
+  const screenRowCount = Math.floor(useWindowDimensions().height / sizes.listRowHeight);
+  const [{ query, terms, getRowKey }, setSearchState] = useState(() => createSearchState(""));
+  const [isTyping, setIsTyping] = useState(false);
   const [openedEntry, setOpenedEntry] = useState<HistoryEntry | null>(null);
-  const terms = useMemo(() => parseSearchTerms(query), [query]);
-  const items = useMemo(() => groupEntriesByDay(searchEntries(entries, terms)), [entries, terms]);
+  const matches = useMemo(() => searchEntries(entries, terms), [entries, terms]);
+
+  function startTyping(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setIsTyping(true);
+  }
+
+  function changeQuery(text: string): void {
+    if (!isTyping) startTyping();
+    setSearchState(createSearchState(text));
+  }
 
   function openEntry(entry: HistoryEntry): void {
     Keyboard.dismiss();
     setOpenedEntry(entry);
   }
 
-  function renderItem({ item, index }: ListRenderItemInfo<HistoryItem>): ReactElement {
-    if (item.type === "day") return <DayHeading date={item.date} taskCount={item.taskCount} />;
+  function renderEntry({ item, index }: ListRenderItemInfo<HistoryEntry>): ReactElement {
+    const day = getDayStartingAt(matches, index);
     return (
-      <HistoryRow
-        entry={item}
-        hasSeparator={items[index + 1]?.type === "task"}
-        noteExcerpt={getNoteExcerpt(item.task, terms)}
-        onOpen={openEntry}
-        swipeGroup={swipeGroup}
-      />
+      <>
+        {day && <DayHeading {...day} />}
+        <HistoryRow
+          entry={item}
+          hasSeparator={matches[index + 1]?.date === item.date}
+          noteExcerpt={getNoteExcerpt(item.task, terms)}
+          onOpen={openEntry}
+          swipeGroup={swipeGroup}
+        />
+      </>
     );
   }
 
-  if (items.length === 0) {
-    return (
-      <HistoryMessage
-        icon="search"
-        message="No title or note has all of these words. Try fewer or shorter ones."
-        title="No matching tasks"
-        tone="neutral"
-      />
-    );
-  }
   return (
     <>
+      <SearchField
+        onChangeText={changeQuery}
+        onFocus={startTyping}
+        placeholder="Search history"
+        style={styles.searchField}
+        value={query}
+      />
       <FlatList
         contentContainerStyle={styles.content}
-        data={items}
-        initialNumToRender={14}
-        key={terms.join(" ")}
-        keyboardDismissMode="on-drag"
+        // Until the user scrolls, a keystroke renders no rows below the screen.
+        data={isTyping ? matches.slice(0, screenRowCount) : matches}
+        initialNumToRender={screenRowCount}
         keyboardShouldPersistTaps="handled"
-        keyExtractor={getItemKey}
-        maxToRenderPerBatch={6}
-        onScrollBeginDrag={swipeGroup.closeOpenRow}
-        renderItem={renderItem}
+        keyExtractor={getRowKey}
+        ListEmptyComponent={NoMatches}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setIsTyping(false)}
+        onScrollBeginDrag={Keyboard.dismiss}
+        ref={listRef}
+        renderItem={renderEntry}
         testID="history-list"
         windowSize={5}
       />
@@ -72,10 +94,18 @@ export function HistoryList({ entries, query }: HistoryListProps): ReactElement 
   );
 }
 
-function getItemKey(item: HistoryItem): string {
-  return item.type === "day" ? item.date : item.task.id;
+function NoMatches(): ReactElement {
+  return (
+    <EmptyState
+      icon="search"
+      message="No title or note has that. Try fewer or shorter words."
+      title="No matching tasks"
+      tone="neutral"
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: UNDO_BAR_CLEARANCE },
+  searchField: { marginHorizontal: sizes.listMargin, marginBottom: spacing.xs },
+  content: { flexGrow: 1, paddingBottom: UNDO_BAR_CLEARANCE },
 });

@@ -1,17 +1,11 @@
 import { type ComponentType, type ReactElement, useEffect } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import {
-  type SharedValue,
-  useSharedValue,
-  withDelay,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
+import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { Card } from "@/components/Card";
 import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
-import { createThemedStyles, radii, sizes, spacing, timings } from "@/theme";
+import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 import { SCENE_HEIGHT, type SceneProps } from "./scene-parts";
 
@@ -19,8 +13,7 @@ export type GestureDescription = { title: string; text: string; Scene: Component
 
 type GestureCardProps = GestureDescription & { style?: StyleProp<ViewStyle> };
 
-const PLAYBACK_DELAY_MS = 120;
-const PLAYBACK_DURATION_MS = 900;
+const PLAYBACK_DURATION_MS = 1200;
 
 /** Plays its scene once when it appears and on each press, then rests on the last frame. */
 export function GestureCard({ title, text, Scene, style }: GestureCardProps): ReactElement {
@@ -50,8 +43,8 @@ export function GestureCard({ title, text, Scene, style }: GestureCardProps): Re
 }
 
 function playScene(progress: SharedValue<number>): void {
-  const playback = withTiming(1, { duration: PLAYBACK_DURATION_MS });
-  progress.set(withSequence(withTiming(0, timings.exit), withDelay(PLAYBACK_DELAY_MS, playback)));
+  progress.set(0);
+  progress.set(withTiming(1, { duration: PLAYBACK_DURATION_MS }));
 }
 
 const useStyles = createThemedStyles((colors) => ({

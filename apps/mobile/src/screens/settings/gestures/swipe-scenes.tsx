@@ -19,14 +19,14 @@ const MENU_PANES: Pane[] = [
 const DONE_PANES: Pane[] = [{ icon: "checkmark", tone: "primarySolid", label: "Done" }];
 const DELETE_PANES: Pane[] = [{ icon: "trash-outline", tone: "errorSolid", label: "Delete" }];
 
-const TOUCH_INSET_PERCENT = 8;
+const TOUCH_INSET_PERCENT = 7;
 
 export function ActionMenuScene({ progress }: SceneProps): ReactElement {
   return <SwipeScene distancePercent={52} panes={MENU_PANES} progress={progress} />;
 }
 
 export function CompleteScene({ progress }: SceneProps): ReactElement {
-  return <SwipeScene distancePercent={85} panes={DONE_PANES} progress={progress} />;
+  return <SwipeScene distancePercent={87} panes={DONE_PANES} progress={progress} />;
 }
 
 export function DeleteScene({ progress }: SceneProps): ReactElement {
