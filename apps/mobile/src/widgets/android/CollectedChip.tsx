@@ -24,6 +24,7 @@ export function CollectedChip({ count, colors }: CollectedChipProps): ReactEleme
       <WidgetIcon name="flash" size={12} color={colors.textSecondary} />
       <TextWidget
         text={`${count} collected`}
+        truncate="END"
         maxLines={1}
         style={{ fontSize: 12, fontWeight: "600", color: colors.textSecondary }}
       />

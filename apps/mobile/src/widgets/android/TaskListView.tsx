@@ -27,6 +27,7 @@ export function TaskListView({ entry, layout, colors }: WidgetViewProps): ReactE
           {hiddenCount > 0 && (
             <TextWidget
               text={`+${hiddenCount} more`}
+              truncate="END"
               maxLines={1}
               style={{ fontSize: 12, color: colors.textSecondary }}
             />
