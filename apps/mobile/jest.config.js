@@ -22,6 +22,8 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }, overrides) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // expo-router's testing library installs Reanimated's incomplete mock.
       "^react-native-reanimated/mock$": "react-native-reanimated/src/index.ts",
+      // Jest cannot match the two wildcards of this package's export pattern.
+      "^chrono-node/en$": require.resolve("chrono-node/en"),
       ...preset.moduleNameMapper,
     },
     transformIgnorePatterns: [
