@@ -1,6 +1,8 @@
-import type { Locator, Page } from "@playwright/test";
+import type { CDPSession, Locator, Page } from "@playwright/test";
 
 const STEP_DISTANCE_PX = 12;
+// Exceeds the 15 px within which Chromium suppresses move events.
+const PAN_START_DISTANCE_PX = 20;
 const LONG_PRESS_MS = 700;
 // Longer than the interval over which gesture recognizers estimate velocity.
 const VELOCITY_RESET_MS = 120;
@@ -26,52 +28,43 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** Puts a finger down and leaves it there. Playwright's own touchscreen can only tap. */
-export async function startTouch(page: Page, target: Locator | Point): Promise<ActiveTouch> {
-  let position = "x" in target ? target : await getCenter(target);
-  const session = await page.context().newCDPSession(page);
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [position] });
-
-  async function moveBy({ dx = 0, dy = 0 }: Offset): Promise<void> {
-    const origin = position;
-    const stepCount = Math.ceil(Math.hypot(dx, dy) / STEP_DISTANCE_PX);
-    for (let step = 1; step <= stepCount; step += 1) {
-      position = { x: origin.x + (dx * step) / stepCount, y: origin.y + (dy * step) / stepCount };
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchMove",
-        touchPoints: [position],
-      });
-    }
-  }
-
-  // The page's own timer always fires after the app's long-press timer, however slow the machine.
-  async function holdStill(durationMs = LONG_PRESS_MS): Promise<void> {
-    await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), durationMs);
-  }
-
-  async function endTouch(type: "touchEnd" | "touchCancel"): Promise<void> {
-    await session.send("Input.dispatchTouchEvent", { type, touchPoints: [] });
-  }
-
-  return {
-    moveBy,
-    holdStill,
-    release: () => endTouch("touchEnd"),
-    cancel: () => endTouch("touchCancel"),
-  };
+export function startTouch(page: Page, target: Locator | Point): Promise<ActiveTouch> {
+  return startPan(page, target, {});
 }
 
-async function finishDrag(touch: ActiveTouch, { dx = 0, dy = 0 }: Offset): Promise<void> {
-  // Velocity is updated only by a move event, so the last pixel comes after the pause.
-  const lastStep = { dx: Math.sign(dx), dy: Math.sign(dy) };
-  await touch.moveBy({ dx: dx - lastStep.dx, dy: dy - lastStep.dy });
-  await touch.holdStill(VELOCITY_RESET_MS);
-  await touch.moveBy(lastStep);
-  await touch.release();
+/** Puts a finger down, moves it by `offset` at once, and leaves it down. */
+export async function startPan(
+  page: Page,
+  target: Locator | Point,
+  { dx = 0, dy = 0 }: Offset,
+): Promise<ActiveTouch> {
+  const origin = "x" in target ? target : await getCenter(target);
+  const session = await page.context().newCDPSession(page);
+  const fraction = Math.min(1, PAN_START_DISTANCE_PX / Math.hypot(dx, dy));
+  const position = { x: origin.x + dx * fraction, y: origin.y + dy * fraction };
+
+  // Sent together: on a slow machine, a round trip between them would be a long press.
+  await Promise.all([
+    dispatchTouch(session, "touchStart", [origin]),
+    (dx !== 0 || dy !== 0) && dispatchTouch(session, "touchMove", [position]),
+  ]);
+  const touch = createActiveTouch(page, session, position);
+  await touch.moveBy({ dx: dx * (1 - fraction), dy: dy * (1 - fraction) });
+  return touch;
 }
 
 /** Drags by `offset` and stops before lifting, so that the gesture is never a fling. */
-export async function dragBy(page: Page, target: Locator | Point, offset: Offset): Promise<void> {
-  await finishDrag(await startTouch(page, target), offset);
+export async function dragBy(
+  page: Page,
+  target: Locator | Point,
+  { dx = 0, dy = 0 }: Offset,
+): Promise<void> {
+  // Velocity is updated only by a move event, so the last pixel comes after the pause.
+  const lastStep = { dx: Math.sign(dx), dy: Math.sign(dy) };
+  const touch = await startPan(page, target, { dx: dx - lastStep.dx, dy: dy - lastStep.dy });
+  await touch.holdStill(VELOCITY_RESET_MS);
+  await touch.moveBy(lastStep);
+  await touch.release();
 }
 
 /** Long-presses `target`, then drags it by `offset`. */
@@ -82,5 +75,34 @@ export async function holdAndDragBy(
 ): Promise<void> {
   const touch = await startTouch(page, target);
   await touch.holdStill();
-  await finishDrag(touch, offset);
+  await touch.moveBy(offset);
+  await touch.release();
+}
+
+function createActiveTouch(page: Page, session: CDPSession, initialPosition: Point): ActiveTouch {
+  let position = initialPosition;
+  return {
+    async moveBy({ dx = 0, dy = 0 }) {
+      const origin = position;
+      const stepCount = Math.ceil(Math.hypot(dx, dy) / STEP_DISTANCE_PX);
+      for (let step = 1; step <= stepCount; step += 1) {
+        position = { x: origin.x + (dx * step) / stepCount, y: origin.y + (dy * step) / stepCount };
+        await dispatchTouch(session, "touchMove", [position]);
+      }
+    },
+    // The page's own timer always fires after the app's long-press timer, however slow the machine.
+    async holdStill(durationMs = LONG_PRESS_MS) {
+      await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), durationMs);
+    },
+    release: () => dispatchTouch(session, "touchEnd", []),
+    cancel: () => dispatchTouch(session, "touchCancel", []),
+  };
+}
+
+async function dispatchTouch(
+  session: CDPSession,
+  type: "touchStart" | "touchMove" | "touchEnd" | "touchCancel",
+  touchPoints: Point[],
+): Promise<void> {
+  await session.send("Input.dispatchTouchEvent", { type, touchPoints });
 }

@@ -1,12 +1,10 @@
-import { AppState, type AppStateStatus } from "react-native";
-
 import { createFakeWidget } from "../../dev/fakes/fake-widget";
+import { emitAppState } from "../../test/app-state";
 import { openTestCore } from "../../test/test-core";
 import { createWidgets } from "./widgets";
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-08T09:41") });
-  jest.mocked(AppState.addEventListener).mockClear();
 });
 
 async function startWidgets() {
@@ -17,10 +15,6 @@ async function startWidgets() {
   await widgets.flushPendingWork();
   const getCollectedCount = () => adapter.snapshot?.entries[0]?.collectedCount;
   return { core, adapter, widgets, stopWidgets, getCollectedCount };
-}
-
-function emitAppState(status: AppStateStatus) {
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
 }
 
 test("starting publishes a snapshot", async () => {
