@@ -1,24 +1,175 @@
-// SEAM(reminders)
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { subscribeToBackground, subscribeToForeground } from "../app-state";
 import type { AppCore, Feature } from "../core";
+import type { Commit } from "../tasks/commit";
+import { createActionProcessor } from "./actions";
 import type { NotificationAdapter } from "./notification-adapter";
+import { parseNotificationData } from "./notification-data";
 import type { NotificationService } from "./notification-service";
+import { hasReminder } from "./occurrences";
+import { createPermissions, type MissingPermission, type PermissionState } from "./permissions";
+import { createReconciler } from "./reconciler";
+import { createImmediateRequest } from "./requests";
+
+// Longer than a row's animation, so that planning competes with neither an edit nor typing.
+const RECONCILE_DELAY_MS = 400;
+
+export type RemindersState = {
+  hasSchedulingFailed: boolean;
+  /** The route of a tapped notification, until the UI has opened it. */
+  pendingRoute: string | null;
+};
 
 export type Reminders = Feature &
   NotificationService & {
-    /** Resolves once queued actions are applied and the plan is reconciled. */
+    store: StoreApi<RemindersState>;
+    permissions: StoreApi<PermissionState>;
+    requestMissingPermission(permission: MissingPermission): Promise<void>;
+    handleRemotePush(): Promise<void>;
+    /** Resolves once queued actions are applied and the plan is reconciled. Never rejects. */
     flushPendingWork(): Promise<void>;
   };
 
-export async function openReminders(_core: AppCore, _adapter: NotificationAdapter): Promise<Reminders> {
+export async function openReminders(
+  core: AppCore,
+  adapter: NotificationAdapter,
+): Promise<Reminders> {
+  const store = createStore<RemindersState>(() => ({
+    hasSchedulingFailed: false,
+    pendingRoute: null,
+  }));
+  const permissions = createPermissions(adapter);
+  const reconciler = createReconciler(core, adapter);
+  const actions = createActionProcessor(core, adapter);
+  let remotePushHandler = async (): Promise<void> => undefined;
+  let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
+  let timeZoneOffset = new Date().getTimezoneOffset();
+  let isRunning = false;
+
+  async function reconcilePlan(): Promise<void> {
+    clearTimeout(reconcileTimer);
+    try {
+      await reconciler.reconcilePlan();
+      store.setState({ hasSchedulingFailed: false });
+    } catch (error) {
+      console.warn("Cannot reconcile the notification plan.", error);
+      store.setState({ hasSchedulingFailed: true });
+    }
+  }
+
+  function scheduleReconciliation(): void {
+    clearTimeout(reconcileTimer);
+    if (isRunning) reconcileTimer = setTimeout(reconcilePlan, RECONCILE_DELAY_MS);
+  }
+
+  async function flushPendingWork(): Promise<void> {
+    await logFailure("read the notification action queue", actions.processQueuedActions());
+    await reconcilePlan();
+  }
+
+  function requestPermission(): Promise<void> {
+    return logFailure("request notification permission", permissions.requestPermissionOnce());
+  }
+
+  function handleRemotePush(): Promise<void> {
+    return logFailure("handle a remote push", remotePushHandler());
+  }
+
+  async function refreshFromSystem(): Promise<void> {
+    await logFailure("read notification permissions", permissions.refreshPermissions());
+    await flushPendingWork();
+    // Reminders also arrive without a foreground commit: from a backup or a background sync.
+    if (core.tasks.store.getState().orderedTasks.some(hasReminder)) await requestPermission();
+  }
+
+  function handleCommit({ changes }: Commit): void {
+    // A dated task without a reminder still counts toward the badge.
+    if (changes.some(({ before, after }) => before?.dueAt || after?.dueAt))
+      scheduleReconciliation();
+    if (changes.some(({ before, after }) => hasReminder(after) && !hasReminder(before))) {
+      void requestPermission();
+    }
+  }
+
+  function handleClockTick(): void {
+    void logFailure("set the badge count", reconciler.updateBadge());
+    const previousOffset = timeZoneOffset;
+    timeZoneOffset = new Date().getTimezoneOffset();
+    if (timeZoneOffset !== previousOffset) scheduleReconciliation();
+  }
+
+  // A request keeps the precision that was permitted when it was scheduled.
+  function rescheduleAfterPermissionChange(
+    state: PermissionState,
+    previous: PermissionState,
+  ): void {
+    const hasChanged =
+      state.notifications !== previous.notifications ||
+      state.canScheduleExactAlarms !== previous.canScheduleExactAlarms;
+    if (!hasChanged) return;
+    reconciler.invalidateRequests();
+    scheduleReconciliation();
+  }
+
+  function start(): () => void {
+    isRunning = true;
+    const unsubscribeFunctions = [
+      core.tasks.subscribeToCommits(handleCommit),
+      core.settings.subscribe(scheduleReconciliation),
+      core.clock.subscribe(handleClockTick),
+      permissions.store.subscribe(rescheduleAfterPermissionChange),
+      subscribeToForeground(refreshFromSystem),
+      // Timers stop in the background, so the last edit cannot wait for its delay.
+      subscribeToBackground(reconcilePlan),
+      adapter.subscribe({
+        onActionQueued: flushPendingWork,
+        onDelivery: scheduleReconciliation,
+        onRemotePush: handleRemotePush,
+        onTap: (data) =>
+          store.setState({ pendingRoute: parseNotificationData(data)?.route ?? null }),
+      }),
+    ];
+    void refreshFromSystem();
+    return () => {
+      isRunning = false;
+      clearTimeout(reconcileTimer);
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
   return {
-    start: () => () => undefined,
-    flushPendingWork: async () => undefined,
-    presentNotification: async () => undefined,
-    dismissNotification: async () => undefined,
-    setOneShotReminders: () => undefined,
-    setShareActionHandler: () => undefined,
-    setRemotePushHandler: () => undefined,
-    requestPermission: async () => undefined,
-    getDevicePushToken: async () => null,
+    store,
+    permissions: permissions.store,
+    start,
+    flushPendingWork,
+    requestPermission,
+    handleRemotePush,
+    getDevicePushToken: () => adapter.getDevicePushToken(),
+    setShareActionHandler: actions.setShareActionHandler,
+    setRemotePushHandler(handler) {
+      remotePushHandler = handler;
+    },
+    setOneShotReminders(reminders) {
+      reconciler.setOneShotReminders(reminders);
+      scheduleReconciliation();
+    },
+    requestMissingPermission: (permission) =>
+      logFailure(
+        `request permission "${permission}"`,
+        permissions.requestMissingPermission(permission),
+      ),
+    presentNotification: (notification) =>
+      logFailure(
+        `present notification "${notification.id}"`,
+        adapter.presentNotification(createImmediateRequest(notification, Date.now())),
+      ),
+    dismissNotification: (id) =>
+      logFailure(`dismiss notification "${id}"`, adapter.dismissNotification(id)),
   };
+}
+
+/** Tasks must keep working without notifications, so a failure here never reaches the caller. */
+function logFailure(description: string, operation: Promise<void>): Promise<void> {
+  return operation.catch((error: unknown) => console.warn(`Cannot ${description}.`, error));
 }

@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { subscribeToForeground } from "@/lib/app-state";
 import { clearFormatterCache } from "@/lib/dates/formatters";
+import { NotificationNavigator } from "@/screens/reminders/NotificationNavigator";
 import { useTheme } from "@/theme";
 
 import { RootStack } from "./RootStack";
@@ -26,6 +27,7 @@ export function AppShell(): ReactElement {
         <TaskCommandsProvider>
           <WriteFailureBanner />
           <RootStack />
+          <NotificationNavigator />
           <UndoBar />
         </TaskCommandsProvider>
       </KeyboardProvider>
