@@ -5,7 +5,8 @@ import { isShareOpen } from "../tasks/share-state";
 import type { SharingContext } from "./context";
 import { resolvePerson, toRecipient, type Recipient } from "./people/recipients";
 import { hasQueuedReminder } from "./queue/share-write";
-import { formatTaskAsText } from "./task-text";
+import { formatTaskAsText } from "./share-text";
+import type { ShareRef } from "./shared-tasks";
 
 /** The sender's actions. Each saves locally and returns; the queue does the sending. */
 export type DelegationActions = {
@@ -14,7 +15,7 @@ export type DelegationActions = {
   /** Tries again to deliver a delegated task that the server never created a share for. */
   resendTask(taskId: string): void;
   revokeDelegation(taskId: string): void;
-  remindRecipient(taskId: string): void;
+  remindRecipient(share: ShareRef): void;
   shareTaskAsText(taskId: string): Promise<void>;
 };
 
@@ -55,9 +56,7 @@ export function createDelegationActions(context: SharingContext): DelegationActi
     revokeDelegation(taskId) {
       taskActions.transformTask(taskId, revokeDelegation);
     },
-    remindRecipient(taskId) {
-      const share = tasks.getTask(taskId)?.share;
-      if (share?.role !== "sender" || !isShareOpen(share.status)) return;
+    remindRecipient(share) {
       const entry = queue.getEntry(share);
       if (hasQueuedReminder(entry)) return;
       queue.setWrites(share, [...(entry?.writes ?? []), { type: "remind" }]);

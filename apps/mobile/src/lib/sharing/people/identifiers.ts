@@ -1,6 +1,8 @@
 // An identifier is a lower-case e-mail address or an E.164 phone number.
 import { getLocales } from "expo-localization";
 
+import type { User } from "@/api/types";
+
 const MAX_IDENTIFIER_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 // Address books and messengers wrap copied text in invisible direction marks.
@@ -49,4 +51,8 @@ export function formatIdentifier(identifier: string): string {
   if (isEmail(identifier)) return identifier;
   const phoneNumber = loadPhoneLibrary().parsePhoneNumberFromString(identifier);
   return phoneNumber?.formatInternational() ?? identifier;
+}
+
+export function formatUserIdentifier({ email, phone }: User): string {
+  return email ?? formatIdentifier(phone ?? "");
 }

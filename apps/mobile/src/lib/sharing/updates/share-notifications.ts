@@ -1,6 +1,5 @@
 import type { Share } from "@/api/types";
 
-import { formatDueAt } from "../../dates/format";
 import {
   getDatePart,
   joinDateTime,
@@ -12,7 +11,7 @@ import type { ImmediateNotification, OneShotReminder } from "../../reminders/not
 import { isShareOpen } from "../../tasks/share-state";
 import { getReceivedTaskId } from "../merge-share";
 import { getFirstName, getRecipientName, getSenderName } from "../people/names";
-import { toLocalDueAt } from "../share-content";
+import { formatShareDate } from "../share-text";
 
 /** One id per share, so that a newer event replaces the displayed one. */
 export function getNotificationId(shareId: string): string {
@@ -36,11 +35,10 @@ export function getChangeNotification(
 
   const action = getSenderAction(previous, share);
   if (!action) return null;
-  const dueAt = toLocalDueAt(share);
   return {
     id,
     title: `${getFirstName(getSenderName(share))} ${action}`,
-    body: dueAt ? `${share.title} · ${formatDueAt(dueAt, share.hasTime, today)}` : share.title,
+    body: [share.title, formatShareDate(share, today)].filter(Boolean).join(" · "),
     ...getRecipientTarget(share),
   };
 }

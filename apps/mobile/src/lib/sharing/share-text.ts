@@ -1,7 +1,14 @@
-import { formatShortDate, formatTime } from "../dates/format";
+import { formatDueAt, formatShortDate, formatTime } from "../dates/format";
 import { getDatePart, getTimePart, type LocalDate } from "../dates/local-date";
 import type { Task } from "../tasks/model";
-import { toShareContent } from "./share-content";
+import type { ShareContent } from "../tasks/share-state";
+import { toLocalDueAt, toShareContent } from "./share-content";
+
+/** "Tomorrow, 6:00 PM", or `null` for an undated share. */
+export function formatShareDate(content: ShareContent, today: LocalDate): string | null {
+  const dueAt = toLocalDueAt(content);
+  return dueAt && formatDueAt(dueAt, content.hasTime, today);
+}
 
 /** The message for someone without the app. Its date is absolute, as it may be read days later. */
 export function formatTaskAsText(task: Task, today: LocalDate): string {
