@@ -6,6 +6,7 @@ import { createLabelledNote, type ImportedDue, type ImportedItem } from "../impo
 import type { CsvFormat, CsvRow } from "./csv-table";
 import { formatRecurrenceRule, readRecurrenceRule } from "./recurrence-rule";
 import { parseTimestamp } from "./timestamps";
+import { parseWrittenDate, parseWrittenTime } from "./written-dates";
 
 const COLUMNS = [
   "Title",
