@@ -1,5 +1,5 @@
-import type { Person, Subtask, Task, Tombstone } from "../tasks/model";
-import { compareStrings } from "../tasks/ordering";
+import type { Person, Task, Tombstone } from "../tasks/model";
+import { sortSubtasks } from "../tasks/subtasks";
 import { isChildRecord, type ChildRecord, type SyncRecord } from "./sync-record";
 
 export type AssembledRecords = {
@@ -43,10 +43,5 @@ export function attachChild(task: Task, child: ChildRecord): Task {
   }
   const { type, taskId, ...subtask } = child;
   const otherSubtasks = task.subtasks.filter(({ id }) => id !== subtask.id);
-  return { ...task, subtasks: [...otherSubtasks, subtask].sort(compareSubtasks) };
-}
-
-// Subtasks added on two devices can have the same `order`.
-function compareSubtasks(first: Subtask, second: Subtask): number {
-  return first.order - second.order || compareStrings(first.id, second.id);
+  return { ...task, subtasks: sortSubtasks([...otherSubtasks, subtask]) };
 }

@@ -3,9 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { AppCore } from "../core";
 import { instantSchema } from "../dates/schemas";
-import type { SettingsStore } from "../settings/settings";
 import { openPersistedStore } from "../storage/persisted-store";
-import type { TaskStore } from "../tasks/task-store";
 import { skipReasonSchema } from "./payload";
 import { createRecordTable, type RecordTable } from "./record-table";
 import {
@@ -40,9 +38,7 @@ export type SkippedRecord = z.infer<typeof skippedRecordSchema>;
 const INITIAL_ZONE_STATE: ZoneState = { accountId: null, generationId: null, changeToken: null };
 
 /** The dependencies and the persistent state that the steps of a sync cycle share. */
-export type SyncContext = {
-  tasks: TaskStore;
-  settings: SettingsStore;
+export type SyncContext = Pick<AppCore, "tasks" | "settings" | "undo"> & {
   syncStore: SyncStore;
   zone: StoreApi<ZoneState>;
   /** A copy of each local change, so an upload needs neither the archive nor a local tombstone. */
@@ -60,7 +56,7 @@ export type SyncContext = {
 };
 
 export async function openSyncContext(
-  { database, tasks, settings }: AppCore,
+  { database, tasks, settings, undo }: AppCore,
   syncStore: SyncStore,
 ): Promise<SyncContext> {
   const orphans = createRecordTable(database, "sync/orphans", childRecordSchema);
@@ -68,6 +64,7 @@ export async function openSyncContext(
   return {
     tasks,
     settings,
+    undo,
     syncStore,
     zone: await openPersistedStore(database, "sync", zoneStateSchema, INITIAL_ZONE_STATE),
     outbox: createRecordTable(database, "sync/outbox", syncRecordSchema),

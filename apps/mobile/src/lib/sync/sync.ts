@@ -39,7 +39,7 @@ export async function openSync(core: AppCore, syncStore: SyncStore | null): Prom
 }
 
 function createSync(context: SyncContext): Sync {
-  const { settings, tasks, outbox, skipped, zone } = context;
+  const { settings, tasks, undo, outbox, skipped, zone } = context;
   const status = createStatusStore();
   const scheduler = createScheduler(runCycle);
   let lastError: unknown;
@@ -101,6 +101,9 @@ function createSync(context: SyncContext): Sync {
         tasks.subscribeToCommits(handleCommit),
         settings.subscribe((state, previousState) => {
           if (state.iCloudOn !== previousState.iCloudOn) applySetting();
+        }),
+        undo.store.subscribe(() => {
+          if (outbox.records.size > 0) scheduler.requestDelayedCycle();
         }),
         subscribeToForeground(scheduler.requestCycle),
         subscribeToBackground(flushPendingWork),

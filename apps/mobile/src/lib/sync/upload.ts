@@ -1,9 +1,10 @@
 import { compareStrings } from "../tasks/ordering";
+import type { Undo } from "../tasks/undo";
 import { sendInBatches } from "./batches";
 import { saveMetadata } from "./metadata";
 import { encodePayload } from "./payload";
 import type { SyncContext } from "./sync-context";
-import type { SyncRecord } from "./sync-record";
+import { getRootId, type SyncRecord } from "./sync-record";
 import { SyncStoreError, type RecordFailure } from "./sync-store";
 import { verifyAccount } from "./zone";
 
@@ -20,12 +21,20 @@ export async function uploadOutbox(context: SyncContext): Promise<void> {
 }
 
 /** Sorted by partition, so that the result of one batch rewrites few partitions. */
-function listUploadableRecords({ outbox, skipped }: SyncContext): SyncRecord[] {
+function listUploadableRecords({ outbox, skipped, undo }: SyncContext): SyncRecord[] {
+  const withheldIds = listUndoableSharedTaskIds(undo);
   return [...outbox.records.values()]
-    .filter((record) => !skipped.records.has(record.id))
+    .filter((record) => !skipped.records.has(record.id) && !withheldIds.has(getRootId(record)))
     .map((record) => ({ record, partition: outbox.getPartition(record.id) }))
     .sort((first, second) => compareStrings(first.partition, second.partition))
     .map(({ record }) => record);
+}
+
+/** Another device would close the share of a deleted or completed task, which Undo cannot reverse. */
+function listUndoableSharedTaskIds(undo: Undo): Set<string> {
+  const changes = undo.store.getState().offer?.steps.flat() ?? [];
+  const sharedChanges = changes.filter(({ before, after }) => (before ?? after)?.remoteShareId);
+  return new Set(sharedChanges.map((change) => change.id));
 }
 
 async function uploadBatch(context: SyncContext, batch: SyncRecord[]): Promise<RecordFailure[]> {
