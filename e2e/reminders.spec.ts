@@ -1,0 +1,105 @@
+import type { Page } from "@playwright/test";
+
+import { expect, openApp, relaunchApp, test } from "./support/fixtures";
+import { ListPage } from "./support/list-page";
+import {
+  getNotifications,
+  readNotificationState,
+  setNotificationState,
+} from "./support/notifications";
+
+const TASK = {
+  id: "dentist",
+  title: "Call the dentist",
+  dueAt: "2027-01-08T10:00",
+  hasTime: true,
+  reminderOn: true,
+};
+
+async function openWithReminder(page: Page, path = "/") {
+  await openApp(page, { path, seed: { tasks: [TASK] } });
+  await expect.poll(async () => (await readNotificationState(page)).pending).toHaveLength(13);
+}
+
+function setTime(page: Page, time: string) {
+  return page.clock.setSystemTime(`2027-01-08T${time}:00-05:00`);
+}
+
+async function countDeliveries(page: Page) {
+  return (await readNotificationState(page)).deliveryLog.length;
+}
+
+test("an ignored reminder fires again every 5 minutes until Done is pressed", async ({ page }) => {
+  await openWithReminder(page, "/settings");
+  await page.getByRole("radio", { name: "5 min", exact: true }).tap();
+  await relaunchApp(page);
+
+  await setTime(page, "10:00");
+  await expect(getNotifications(page)).toContainText("Call the dentist");
+  await setTime(page, "10:04");
+  expect(await countDeliveries(page)).toBe(1);
+  await setTime(page, "10:05");
+  expect(await countDeliveries(page)).toBe(2);
+
+  await getNotifications(page).first().getByRole("button", { name: "Done" }).tap();
+  await expect(new ListPage(page).getTitles("done")).toHaveText(["Call the dentist"]);
+  await expect.poll(async () => (await readNotificationState(page)).pending).toEqual([]);
+  await setTime(page, "12:00");
+  expect(await countDeliveries(page)).toBe(2);
+});
+
+test("tapping a reminder opens its task", async ({ page }) => {
+  await openWithReminder(page, "/settings");
+  await setTime(page, "10:00");
+
+  await getNotifications(page).getByText("Call the dentist").tap();
+
+  await expect(page).toHaveURL("/task/dentist");
+});
+
+test("a task's reminder uses the sound chosen for that task", async ({ page }) => {
+  await openWithReminder(page, "/task/dentist");
+
+  await page.getByRole("button", { name: "Sound, Default" }).tap();
+  await page.getByRole("radio", { name: "Harp" }).tap();
+
+  await expect
+    .poll(async () => (await readNotificationState(page)).pending[0]?.soundId)
+    .toBe("harp");
+});
+
+test("choosing a sound loads its preview", async ({ page }) => {
+  await openApp(page, { path: "/sound" });
+  const response = page.waitForResponse(/marimba.*\.wav/);
+
+  await page.getByRole("radio", { name: "Marimba" }).tap();
+
+  expect((await response).headers()["content-type"]).toMatch(/^audio\//);
+});
+
+test("a date-only task rings at the default time chosen in Settings", async ({ page }) => {
+  await openApp(page, {
+    path: "/settings",
+    seed: { tasks: [{ ...TASK, dueAt: "2027-01-08T00:00", hasTime: false }] },
+  });
+  await page.getByRole("button", { name: "Default time" }).tap();
+  await page.getByRole("radio", { name: "Hour 18" }).tap();
+  await page.getByRole("button", { name: "Done" }).tap();
+  await relaunchApp(page);
+
+  await setTime(page, "17:59");
+  expect(await countDeliveries(page)).toBe(0);
+  await setTime(page, "18:00");
+  expect(await countDeliveries(page)).toBe(1);
+});
+
+test("denying the prompt for the first reminder shows a banner beside the toggle", async ({
+  page,
+}) => {
+  await openApp(page, { path: "/task/dentist", seed: { tasks: [{ ...TASK, reminderOn: false }] } });
+  await setNotificationState(page, { notifications: "requestable", promptResult: "blocked" });
+
+  await page.getByRole("switch", { name: "Reminder" }).tap();
+
+  await expect(page.getByRole("alert")).toContainText("Notifications are off");
+});
