@@ -1,7 +1,6 @@
-import type { Page } from "@playwright/test";
-
 import { expect, openApp, type Seed, test } from "../support/fixtures";
 import { captureState } from "../support/screenshot";
+import { openTab } from "../support/tabs";
 import { startTouch } from "../support/touch";
 
 /** Defined by the preview's entry point. */
@@ -36,10 +35,6 @@ const HISTORY_SEED: Seed = {
   ],
 };
 
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole("tab", { name }).tap();
-}
-
 test("Statistics with completions, and the List's tip", async ({ page }) => {
   await openApp(page, { path: "/statistics", scenario: "demo" });
   await captureState(page, "statistics-7-days");
@@ -50,6 +45,11 @@ test("Statistics with completions, and the List's tip", async ({ page }) => {
   await page.getByRole("button", { name: /December 29/ }).tap();
   await page.getByTestId("tip-card").scrollIntoViewIfNeeded();
   await captureState(page, "statistics-30-days-selected-bar");
+
+  await openTab(page, "List");
+  await captureState(page, "tip-with-overdue");
+  await page.getByRole("button", { name: "Move overdue to today" }).tap();
+  await captureState(page, "tip-after-move");
 });
 
 test("empty Statistics and History", async ({ page }) => {

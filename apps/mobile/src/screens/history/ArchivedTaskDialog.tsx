@@ -13,7 +13,7 @@ import type { Subtask } from "@/lib/tasks/model";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 import { spacing } from "@/theme";
 
-import { describeEntry } from "./describe-entry";
+import { useEntryLabels } from "./use-entry-labels";
 
 type ArchivedTaskDialogProps = { entry: HistoryEntry; onClose: () => void };
 
@@ -21,7 +21,7 @@ type ArchivedTaskDialogProps = { entry: HistoryEntry; onClose: () => void };
 export function ArchivedTaskDialog({ entry, onClose }: ArchivedTaskDialogProps): ReactElement {
   const { deleteTask, restoreTask } = useTaskCommands();
   const { id, title, note, subtasks } = entry.task;
-  const { time, repeat, share } = describeEntry(entry);
+  const { time, repeat, share } = useEntryLabels(entry);
   const completion = `Done ${formatDate(entry.date, "shortDateWithYear")}, ${time}`;
 
   function runCommand(command: (taskId: string) => void): void {

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 /** An `EmptyState` that scrolls when large text makes it taller than the screen. */
 export function HistoryMessage(props: ComponentProps<typeof EmptyState>): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardDismissMode="on-drag">
+    <ScrollView contentContainerStyle={styles.content}>
       <EmptyState {...props} />
     </ScrollView>
   );

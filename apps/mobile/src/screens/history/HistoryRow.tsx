@@ -10,7 +10,7 @@ import type { HistoryEntry } from "@/lib/history/entries";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
 
-import { describeEntry } from "./describe-entry";
+import { useEntryLabels } from "./use-entry-labels";
 
 type HistoryRowProps = {
   entry: HistoryEntry;
@@ -36,7 +36,7 @@ export const HistoryRow = memo(function HistoryRow({
   const isLargeText = useIsLargeText();
   const { deleteTask, restoreTask } = useTaskCommands();
   const { id, title } = entry.task;
-  const { time, repeat, share } = describeEntry(entry);
+  const { time, repeat, share } = useEntryLabels(entry);
 
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === "restore") restoreTask(id);

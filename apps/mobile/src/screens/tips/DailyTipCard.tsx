@@ -14,7 +14,7 @@ import { useCardRefresh } from "./use-card-refresh";
 
 type DailyTipCardProps = {
   /** Returns false while rows must not move, as when a finger is down. */
-  isListIdle?: () => boolean;
+  isListIdle: () => boolean;
 };
 
 export function DailyTipCard({ isListIdle }: DailyTipCardProps): ReactElement | null {

@@ -7,9 +7,9 @@ import { useRuntime } from "@/runtime/runtime-context";
 const IDLE_POLL_INTERVAL_MS = 1000;
 
 /** Lets the tip card appear and expire with the tasks and the clock, but only on an idle list. */
-export function useCardRefresh(isListIdle: (() => boolean) | undefined): void {
+export function useCardRefresh(isListIdle: () => boolean): void {
   const { clock, tasks, tips } = useRuntime();
-  const canMoveRows = useEffectEvent(() => isListIdle?.() ?? true);
+  const canMoveRows = useEffectEvent(() => isListIdle());
 
   // A layout effect, so that a card that is due at launch is part of the first frame.
   useLayoutEffect(() => {
