@@ -2,6 +2,7 @@ import { sendInBatches } from "./batches";
 import { isPastTombstoneLifetime } from "./metadata";
 import type { SyncContext } from "./sync-context";
 import type { RecordVersion } from "./sync-store";
+import { verifyZone } from "./zone";
 
 /**
  * Deletes the tombstones that have been on the server for 30 days, and the orphans of their tasks.
@@ -21,15 +22,16 @@ export async function purgeRemoteTombstones(context: SyncContext): Promise<void>
 }
 
 async function deleteRemoteRecords(
-  { syncStore, skipped }: SyncContext,
+  context: SyncContext,
   versions: RecordVersion[],
 ): Promise<Set<string>> {
   const deletableVersions = versions
-    .filter(({ id }) => !skipped.records.has(id))
+    .filter(({ id }) => !context.skipped.records.has(id))
     .map(({ id, changeTag }) => ({ id, changeTag }));
   const purgedIds = new Set<string>();
   await sendInBatches(deletableVersions, async (batch) => {
-    const { deletedIds } = await syncStore.deleteRecords(batch);
+    await verifyZone(context);
+    const { deletedIds } = await context.syncStore.deleteRecords(batch);
     for (const id of deletedIds) purgedIds.add(id);
   });
   return purgedIds;

@@ -6,7 +6,7 @@ import { encodePayload } from "./payload";
 import type { SyncContext } from "./sync-context";
 import { getRootId, type SyncRecord } from "./sync-record";
 import { SyncStoreError, type RecordFailure } from "./sync-store";
-import { verifyAccount } from "./zone";
+import { verifyZone } from "./zone";
 
 /** Uploads the outbox. If a record fails, uploads the others and then rejects with its error. */
 export async function uploadOutbox(context: SyncContext): Promise<void> {
@@ -40,7 +40,7 @@ function listUndoableSharedTaskIds(undo: Undo): Set<string> {
 async function uploadBatch(context: SyncContext, batch: SyncRecord[]): Promise<RecordFailure[]> {
   const { metadata, outbox, syncStore } = context;
   await metadata.loadRecords(batch.map((record) => record.id));
-  await verifyAccount(context);
+  await verifyZone(context);
   const { saved, failures } = await syncStore.saveRecords(
     batch.map((record) => ({
       id: record.id,

@@ -41,6 +41,23 @@ test("a zone that is replaced in the middle of a cycle deletes nothing", async (
   expect(listActiveTitles(phone)).toEqual(["Kept"]);
 });
 
+test("a change tag from a replaced zone never overwrites a later edit in the new one", async () => {
+  const { account, phone, tablet } = await openSyncedPair([{ id: "task" }]);
+  tablet.taskActions.renameTask("task", "Earlier");
+  jest.setSystemTime(new Date("2027-01-08T09:01"));
+  phone.taskActions.renameTask("task", "Later");
+  tablet.syncStore.onResponse = async (method) => {
+    if (method !== "fetchChanges") return;
+    tablet.syncStore.onResponse = undefined;
+    account.zone = null;
+    await syncDevices(phone);
+  };
+
+  await syncDevices(tablet, phone);
+
+  expect([phone, tablet].flatMap(listActiveTitles)).toEqual(["Later", "Later"]);
+});
+
 test("a deletion reaches the other device although the zone was deleted in between", async () => {
   const { account, phone, tablet } = await openSyncedPair([{ id: "task" }]);
   phone.taskActions.deleteTask("task");

@@ -15,14 +15,6 @@ export class AccountChangedError extends Error {
   }
 }
 
-/** Rejects unless sync is on and the iCloud account is the one that the user agreed to. */
-export async function verifyAccount({ settings, syncStore, zone }: SyncContext): Promise<void> {
-  const accountId = await syncStore.getAccountId();
-  if (!settings.getState().iCloudOn) throw new Error("iCloudOn became false during a sync cycle.");
-  if (zone.getState().accountId === null) zone.setState({ accountId });
-  if (zone.getState().accountId !== accountId) throw new AccountChangedError(accountId);
-}
-
 /** Opens the zone. If this device has not synced with its generation, queues every local record. */
 export async function connectZone(context: SyncContext): Promise<void> {
   const generationId = await fetchGenerationId(context);
@@ -42,7 +34,7 @@ export async function connectZone(context: SyncContext): Promise<void> {
 
 /**
  * Rejects if the account or the zone was replaced since `connectZone`. iOS can suspend the app for
- * days between two requests of one cycle.
+ * days in the middle of a cycle, and change tags and tokens are meaningful in one zone only.
  */
 export async function verifyZone(context: SyncContext): Promise<void> {
   const generationId = await fetchGenerationId(context);
@@ -53,9 +45,13 @@ export async function verifyZone(context: SyncContext): Promise<void> {
   });
 }
 
-async function fetchGenerationId(context: SyncContext): Promise<string> {
-  await verifyAccount(context);
-  return context.syncStore.openZone(createId());
+/** Rejects unless sync is on and the iCloud account is the one that the user agreed to. */
+async function fetchGenerationId({ settings, syncStore, zone }: SyncContext): Promise<string> {
+  const accountId = await syncStore.getAccountId();
+  if (!settings.getState().iCloudOn) throw new Error("iCloudOn became false during a sync cycle.");
+  if (zone.getState().accountId === null) zone.setState({ accountId });
+  if (zone.getState().accountId !== accountId) throw new AccountChangedError(accountId);
+  return syncStore.openZone(createId());
 }
 
 function getAllLocalRecords({ tasks, orphans, outbox }: SyncContext): RecordMap {
