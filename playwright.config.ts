@@ -6,16 +6,16 @@ import {
   API_PORT,
   API_URL,
   DATABASE_URL,
-  PREVIEW_PORT,
   PREVIEW_URL,
   SHOULD_START_API,
 } from "./e2e/support/environment";
+import { PHONE_CONTEXT_OPTIONS, SERVE_ARGUMENTS } from "./e2e/support/preview";
 import { findChromiumExecutable } from "./scripts/chromium";
 import { API_DIRECTORY, ROOT_DIRECTORY } from "./scripts/workspace";
 
 const previewServer = {
   name: "preview",
-  command: `npx serve apps/mobile/dev/dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+  command: `npx serve ${SERVE_ARGUMENTS.join(" ")}`,
   cwd: ROOT_DIRECTORY,
   env: { NO_UPDATE_CHECK: "1" },
   url: PREVIEW_URL,
@@ -41,12 +41,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: "list",
   use: {
-    baseURL: PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: "en-US",
-    timezoneId: "America/New_York",
+    ...PHONE_CONTEXT_OPTIONS,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromiumExecutable() },
