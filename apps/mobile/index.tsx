@@ -12,6 +12,7 @@ import { registerNotificationTask } from "@/platform/notification-task";
 import { createNotificationAdapter } from "@/platform/notifications";
 import { registerQuickActions } from "@/platform/quick-actions";
 import { createSharingAdapters } from "@/platform/sharing";
+import { registerTimeZoneReload } from "@/platform/time-zone-reload";
 import { createWidgetAdapter, registerWidgetTask } from "@/platform/widget";
 import { createAppRuntime } from "@/runtime/app-runtime";
 import type { PlatformAdapters } from "@/runtime/platform-adapters";
@@ -32,7 +33,9 @@ const loadRuntime = cacheSuccess(() => createAppRuntime(adapters));
 registerNotificationTask(loadRuntime);
 registerWidgetTask(loadRuntime);
 registerBackgroundRefresh(loadRuntime);
+
 registerQuickActions();
+registerTimeZoneReload(loadRuntime);
 
 function App(): ReactElement {
   return <AppRoot loadRuntime={loadRuntime} adapters={adapters} />;
