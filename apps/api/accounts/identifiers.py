@@ -21,6 +21,9 @@ def _normalize_email(value: str) -> str | None:
         address = validate_email(value, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError:
         return None
+    # Django decodes an RFC 2047 encoded word when sending, which would change the recipient.
+    if "=?" in address.local_part:
+        return None
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

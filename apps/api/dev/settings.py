@@ -1,7 +1,6 @@
 """Runs the whole server in one process, with MySQL as its only external service."""
 
 import os
-from datetime import timedelta
 
 from config.settings.base import *
 from config.settings.database import build_database_config
@@ -34,7 +33,17 @@ EMAIL_BACKEND = "dev.fakes.FakeEmailBackend"
 SMS_GATEWAY = {"BACKEND": "dev.fakes.FakeSmsGateway"}
 PUSH_GATEWAY = {"BACKEND": "dev.fakes.FakePushGateway"}
 
-# End-to-end tests sign in many accounts from one address.
-RATE_LIMITS = {**RATE_LIMITS, "code_requests_per_ip": (10_000, timedelta(hours=1), "codes")}
+# Developers and end-to-end tests sign in repeatedly from one address.
+RATE_LIMITS = {
+    name: (10_000 if name.startswith("code_") else max_count, window, unit)
+    for name, (max_count, window, unit) in RATE_LIMITS.items()
+}
 
-LOGGING = {**LOGGING, "loggers": {"django": {"level": "INFO"}, "dev": {"level": "INFO"}}}
+LOGGING = {
+    **LOGGING,
+    "loggers": {
+        "django": {"level": "INFO"},
+        "django.request": {"level": "ERROR"},
+        "dev": {"level": "INFO"},
+    },
+}

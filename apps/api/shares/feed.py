@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.conf import settings
+from django.db.models import F
 
 from accounts.models import User
 from notifications.live_updates import publish_shares_changed
@@ -17,7 +18,8 @@ from shares.models import FeedEntry, Share
 
 @dataclass(frozen=True)
 class FeedPage:
-    shares: list[Share]
+    # Each row has a key for every attribute of Share that ShareSerializer reads.
+    shares: Sequence[Mapping[str, object]]
     cursor: int
     has_more: bool
 
@@ -43,14 +45,20 @@ def read_feed_page(*, user: User, since: int = 0) -> FeedPage:
     if since > user.feed_sequence:
         since = 0
 
-    entries = list(
-        FeedEntry.objects.filter(user=user, sequence__gt=since)
-        .select_related("share__sender", "share__recipient")
+    # values() avoids building four model instances a row, which would dominate the request.
+    rows = list(
+        Share.objects.filter(feed_entries__user=user, feed_entries__sequence__gt=since)
+        .values(
+            *(field.attname for field in Share._meta.fields),
+            sequence=F("feed_entries__sequence"),
+            sender_name=F("sender__display_name"),
+            recipient_name=F("recipient__display_name"),
+        )
         .order_by("sequence")[: settings.SHARE_PAGE_SIZE + 1]
     )
-    page_entries = entries[: settings.SHARE_PAGE_SIZE]
+    page_rows = rows[: settings.SHARE_PAGE_SIZE]
     return FeedPage(
-        shares=[entry.share for entry in page_entries],
-        cursor=page_entries[-1].sequence if page_entries else user.feed_sequence,
-        has_more=len(entries) > len(page_entries),
+        shares=page_rows,
+        cursor=page_rows[-1]["sequence"] if page_rows else user.feed_sequence,
+        has_more=len(rows) > len(page_rows),
     )

@@ -66,6 +66,14 @@ class Share(models.Model):
     def __str__(self) -> str:
         return str(self.id)
 
+    @property
+    def sender_name(self) -> str:
+        return self.sender.display_name
+
+    @property
+    def recipient_name(self) -> str:
+        return self.recipient.display_name
+
 
 class FeedEntry(models.Model):
     """The position of a share's latest change in one participant's feed."""

@@ -15,9 +15,9 @@ DUE_AT_HELP = "An instant if `hasTime` is true; otherwise midnight UTC of the ca
 class ShareSerializer(serializers.Serializer[Share]):
     id = serializers.UUIDField()
     fromUserId = serializers.UUIDField(source="sender_id")
-    fromDisplayName = DisplayNameField(source="sender.display_name")
+    fromDisplayName = DisplayNameField(source="sender_name")
     toUserId = serializers.UUIDField(source="recipient_id")
-    toDisplayName = DisplayNameField(source="recipient.display_name")
+    toDisplayName = DisplayNameField(source="recipient_name")
     title = serializers.CharField()
     note = serializers.CharField(help_text="Empty if the task has no note.")
     dueAt = InstantField(source="due_at", allow_null=True, help_text=DUE_AT_HELP)

@@ -4,10 +4,10 @@ import sys
 from django.conf import settings
 
 
-def run_management_command(*arguments, environment):
+def run_management_command(*arguments, environment, directory=settings.BASE_DIR):
     return subprocess.run(
         [sys.executable, "manage.py", *arguments],
-        cwd=settings.BASE_DIR,
+        cwd=directory,
         env=environment,
         capture_output=True,
         text=True,

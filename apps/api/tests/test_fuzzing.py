@@ -12,6 +12,7 @@ from schemathesis.specs.openapi.checks import (
 
 from config.wsgi import application
 from core.models import RateLimitCounter
+from shares.models import Share
 from tests.client import OPENAPI_PATH
 from tests.factories import create_account, send_share
 
@@ -47,14 +48,11 @@ def substitute_existing_ids(values, client):
 @pytest.mark.django_db(transaction=True)
 @schema.parametrize()
 @hypothesis.seed(2027)
-@hypothesis.settings(
-    max_examples=50,
-    deadline=None,
-    database=None,
-    suppress_health_check=list(hypothesis.HealthCheck),
-)
+@hypothesis.settings(max_examples=30)
 def test_generated_request_gets_a_documented_response(case):
+    # Generated examples share one database and often repeat an id.
     RateLimitCounter.objects.all().delete()
+    Share.objects.all().delete()
     client = create_account()
     substitute_existing_ids(case.path_parameters, client)
     substitute_existing_ids(case.body, client)

@@ -1,3 +1,5 @@
+import shutil
+
 import pytest
 from django.core.exceptions import ImproperlyConfigured
 
@@ -9,6 +11,24 @@ def test_deploy_check_is_clean():
     result = run_management_command("check", "--deploy", environment=MINIMAL_ENVIRONMENT)
 
     assert result.stderr + result.stdout == "System check identified no issues (0 silenced).\n"
+
+
+def test_server_loads_without_the_development_directories(settings, tmp_path):
+    ignore_names = shutil.ignore_patterns(".*", "dev", "tests", "benchmarks")
+    directory = shutil.copytree(settings.BASE_DIR, tmp_path / "api", ignore=ignore_names)
+    script = "import config.asgi, config.urls; config.celery_app.autodiscover_tasks(force=True)"
+
+    result = run_management_command(
+        "shell", "--command", script, environment=MINIMAL_ENVIRONMENT, directory=directory
+    )
+
+    assert result.returncode == 0, result.stderr
+
+
+def test_email_url_sets_tls_and_decoded_credentials():
+    settings = load_production_settings(EMAIL_URL="smtp+tls://user:p%40ss@smtp.invalid:587")
+
+    assert (settings["EMAIL_USE_TLS"], settings["EMAIL_HOST_PASSWORD"]) == (True, "p@ss")
 
 
 @pytest.mark.parametrize("name", MINIMAL_ENVIRONMENT)

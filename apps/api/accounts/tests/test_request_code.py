@@ -35,6 +35,7 @@ def test_known_and_unknown_identifiers_get_the_same_response(sender):
         "jose",
         "jose@localhost",
         "josé@example.com",
+        "=?utf-8?q?jose?=@example.com",
         "jose@example.com\nBcc: other@example.com",
         "jose@example.com, other@example.com",
         "020 7946 0958",

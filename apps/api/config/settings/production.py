@@ -54,11 +54,9 @@ vars().update(env.email_url_config(get_required_variable("EMAIL_URL")))
 DEFAULT_FROM_EMAIL = get_required_variable("EMAIL_FROM")
 EMAIL_TIMEOUT = 10
 
-SMS_WEBHOOK_URL = env.str("SMS_WEBHOOK_URL", default="")
-PUSH_WEBHOOK_URL = env.str("PUSH_WEBHOOK_URL", default="")
 
-
-def build_webhook_gateway_config(backend: str, url: str) -> dict[str, object] | None:
+def build_webhook_gateway_config(backend: str, url_variable: str) -> dict[str, object] | None:
+    url = env.str(url_variable, default="")
     if not url:
         return None
     return {
@@ -68,10 +66,10 @@ def build_webhook_gateway_config(backend: str, url: str) -> dict[str, object] | 
 
 
 SMS_GATEWAY = build_webhook_gateway_config(
-    "notifications.webhooks.WebhookSmsGateway", SMS_WEBHOOK_URL
+    "notifications.webhooks.WebhookSmsGateway", "SMS_WEBHOOK_URL"
 )
 PUSH_GATEWAY = build_webhook_gateway_config(
-    "notifications.webhooks.WebhookPushGateway", PUSH_WEBHOOK_URL
+    "notifications.webhooks.WebhookPushGateway", "PUSH_WEBHOOK_URL"
 )
 
 if env.str("S3_BUCKET", default=""):

@@ -19,7 +19,8 @@ from dev.stack.processes import LOOPBACK, find_free_port, wait_until
 class SmtpReceiver:
     def __init__(self) -> None:
         self.port = find_free_port()
-        self.messages: list[Message] = []
+        # The latest message to each address.
+        self.messages: dict[str, Message] = {}
         # SMTP replies with which to refuse the next recipients.
         self.failure_replies: deque[str] = deque()
         self._controller = Controller(self, LOOPBACK, self.port, server_hostname="localhost")
@@ -32,8 +33,8 @@ class SmtpReceiver:
         self._controller.stop()
 
     def wait_for_code(self, address: str) -> str:
-        messages = wait_until(lambda: [item for item in self.messages if item["To"] == address])
-        return extract_code(messages[-1]["Subject"])
+        wait_until(lambda: address in self.messages)
+        return extract_code(self.messages[address]["Subject"])
 
     async def handle_RCPT(  # noqa: N802
         self, server: object, session: object, envelope: Envelope, address: str, options: object
@@ -45,7 +46,8 @@ class SmtpReceiver:
 
     async def handle_DATA(self, server: object, session: object, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""
-        self.messages.append(message_from_bytes(content, policy=policy.default))
+        for address in envelope.rcpt_tos:
+            self.messages[address] = message_from_bytes(content, policy=policy.default)
         return "250 OK"
 
 

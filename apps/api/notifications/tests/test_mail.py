@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from accounts.tests.sign_in import post_code_request
+from accounts.tests.sign_in import EMAIL, post_code_request
 from dev.inbox import extract_code
 from dev.stack.processes import LOOPBACK, find_free_port
 from dev.stack.receivers import SmtpReceiver
@@ -22,7 +22,7 @@ def smtp(settings):
 def test_subject_text_and_html_carry_the_same_code(smtp):
     post_code_request()
 
-    [message] = smtp.messages
+    message = smtp.messages[EMAIL]
     code = extract_code(message["Subject"])
     assert code in message.get_body(["plain"]).get_content()
     assert code in message.get_body(["html"]).get_content()
@@ -63,4 +63,4 @@ def test_expired_code_is_not_sent(clock, smtp):
 
     enqueue_due_messages()
 
-    assert smtp.messages == []
+    assert smtp.messages == {}

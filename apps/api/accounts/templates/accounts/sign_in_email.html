@@ -23,7 +23,7 @@
       </tr>
       <tr>
         <td style="padding: 16px 4px 0; font-size: 14px; line-height: 20px; color: #5b685f">
-          Didn't ask for a code? You can ignore this e-mail. Nobody can sign in without it, so don't share it.
+          Didn’t ask for a code? You can ignore this e-mail. Nobody can sign in without it, so don’t share it.
         </td>
       </tr>
     </table>
