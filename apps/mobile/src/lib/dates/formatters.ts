@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from "expo-localization";
 
 const FORMAT_OPTIONS = {
-  time: { timeStyle: "short" },
+  time: { hour: "numeric", minute: "2-digit" },
   weekday: { weekday: "long" },
   shortWeekday: { weekday: "short" },
   narrowWeekday: { weekday: "narrow" },

@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { subscribeToForeground } from "@/lib/app-state";
 import { clearFormatterCache } from "@/lib/dates/formatters";
 import { NotificationNavigator } from "@/screens/reminders/NotificationNavigator";
+import { AccountChangePrompt } from "@/screens/sync/AccountChangePrompt";
 import { useTheme } from "@/theme";
 
 import { RootStack } from "./RootStack";
@@ -29,6 +30,7 @@ export function AppShell(): ReactElement {
           <RootStack />
           <NotificationNavigator />
           <UndoBar />
+          <AccountChangePrompt />
         </TaskCommandsProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

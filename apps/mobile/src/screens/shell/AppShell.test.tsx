@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { emitAppState } from "../../../test/app-state";
+import { renderApp } from "../../../test/render-app";
+
+beforeEach(() => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+});
+
+async function renderShell() {
+  const { runtime } = await renderApp({
+    tasks: [
+      { id: "run", title: "Run" },
+      { id: "swim", title: "Swim" },
+    ],
+  });
+  const deleteTask = (taskId: string) =>
+    act(async () => runtime.undo.offerUndo("delete", runtime.taskActions.deleteTask(taskId)));
+  return { runtime, deleteTask };
+}
+
+function advanceTime(durationMs: number) {
+  return act(async () => jest.advanceTimersByTime(durationMs));
+}
+
+function pressButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole("button", { name })));
+}
+
+function queryUndoButton() {
+  return screen.queryByRole("button", { name: "Undo" });
+}
+
+test("Undo reverses the action", async () => {
+  const { runtime, deleteTask } = await renderShell();
+  await deleteTask("run");
+  await pressButton("Undo");
+  expect(runtime.tasks.getTask("run")?.title).toBe("Run");
+});
+
+test("Undo times out 5 s after the latest action", async () => {
+  const { deleteTask } = await renderShell();
+  await deleteTask("run");
+  await advanceTime(3000);
+  await deleteTask("swim");
+  await advanceTime(4999);
+  expect(queryUndoButton()).toBeOnTheScreen();
+  await advanceTime(1);
+  expect(queryUndoButton()).toBeNull();
+});
+
+test("Undo ends when the app goes to the background", async () => {
+  const { deleteTask } = await renderShell();
+  await deleteTask("run");
+  await act(async () => emitAppState("background"));
+  expect(queryUndoButton()).toBeNull();
+});
+
+test("with a screen reader, Undo stays until it is dismissed", async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  const { deleteTask } = await renderShell();
+  await deleteTask("run");
+  await advanceTime(10_000);
+  expect(queryUndoButton()).toBeOnTheScreen();
+  await pressButton("Dismiss");
+  expect(queryUndoButton()).toBeNull();
+});
+
+test("the result of an action is announced", async () => {
+  const { deleteTask } = await renderShell();
+  await deleteTask("run");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Deleted “Run”");
+});
+
+test("an unknown link offers the way to the List", async () => {
+  const { getUrl } = await renderApp({ url: "/no-such-screen" });
+  await pressButton("Go to my list");
+  expect(getUrl()).toBe("/");
+});
+
+test("Back from a linked task shows the List", async () => {
+  await renderApp({ url: "/task/run", tasks: [{ id: "run" }] });
+  await pressButton("Back");
+  expect(screen.getByRole("tab", { name: "List" })).toBeSelected();
+});

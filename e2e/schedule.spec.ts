@@ -1,0 +1,112 @@
+import type { Locator, Page } from "@playwright/test";
+
+import { expect, openApp, relaunchApp, test } from "./support/fixtures";
+import { dragBy } from "./support/touch";
+
+const seed = { tasks: [{ id: "stamps", title: "Buy stamps" }] };
+const PRESETS_PATH = "/schedule?taskId=stamps";
+const FORM_PATH = "/schedule?taskId=stamps&expanded=1";
+
+function getSheet(page: Page): Locator {
+  return page.getByRole("dialog", { name: "When?" });
+}
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function confirmPicker(page: Page): Promise<void> {
+  await page.getByRole("alertdialog").getByRole("button", { name: "Done" }).tap();
+}
+
+test("a preset closes the sheet and offers an Undo that names the new date", async ({ page }) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await getButton(page, "+1 month, Feb 8").tap();
+
+  await expect(page.getByText("Deferred “Buy stamps” to Mon, Feb 8")).toBeVisible();
+  await expect(getSheet(page)).toBeHidden();
+});
+
+test("a picked date and time survive a relaunch", async ({ page }) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await getButton(page, "Pick a date").tap();
+  await getButton(page, "Date, Tomorrow").tap();
+  await getButton(page, "Next month").tap();
+  await page.getByRole("radio", { name: "Tuesday, February 16" }).tap();
+  await confirmPicker(page);
+  await getButton(page, "Time, None").tap();
+  await page.getByRole("radio", { name: "Hour 14" }).tap();
+  await page.getByRole("radio", { name: "Minute 30" }).tap();
+  await confirmPicker(page);
+  await getButton(page, "Schedule for Tue, Feb 16").tap();
+
+  await relaunchApp(page, "/task/stamps");
+  await expect(getButton(page, "When, Tue, Feb 16, 2:30 PM")).toBeVisible();
+});
+
+test("the repeat editor summarizes the rule and lists its next dates", async ({ page }) => {
+  await openApp(page, { path: FORM_PATH, seed });
+  await getButton(page, "Repeat, Never").tap();
+  await page.getByRole("radio", { name: "Weekly" }).tap();
+  await getButton(page, "Increase interval").tap();
+  await page.getByRole("checkbox", { name: "Monday" }).tap();
+
+  await expect(page.getByText("Every 2 weeks on Monday and Saturday")).toBeVisible();
+  await expect(page.getByRole("dialog").getByRole("listitem")).toHaveText([
+    "Sat, Jan 9",
+    "Mon, Jan 18",
+    "Sat, Jan 23",
+  ]);
+});
+
+test("a repeat chosen in the form is saved with the date", async ({ page }) => {
+  await openApp(page, { path: "/task/stamps", seed });
+  await getButton(page, "When, No date").tap();
+  await getSheet(page).getByRole("button", { name: "Repeat, Never" }).tap();
+  await page.getByRole("radio", { name: "Monthly" }).tap();
+  await getButton(page, "Done").tap();
+  await getButton(page, "Schedule for Sat, Jan 9").tap();
+
+  await expect(getSheet(page)).toBeHidden();
+  await expect(getButton(page, "Repeat, Monthly")).toBeVisible();
+});
+
+test("dragging the sheet down dismisses it", async ({ page }) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await dragBy(page, page.getByRole("heading", { name: "When?" }), { dy: 160 });
+
+  await expect(getSheet(page)).toBeHidden();
+});
+
+test("a short drag that starts on a preset neither applies it nor dismisses the sheet", async ({
+  page,
+}) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await dragBy(page, getButton(page, "+1 week, Jan 15"), { dy: 50 });
+
+  await getButton(page, "Pick a date").tap();
+  await expect(getButton(page, "Date, Tomorrow")).toBeVisible();
+});
+
+test("a tap outside the sheet dismisses it", async ({ page }) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await page.getByTestId("sheet-backdrop").tap({ position: { x: 100, y: 20 } });
+
+  await expect(getSheet(page)).toBeHidden();
+});
+
+test("on a small phone the form opens scrolled into view", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { path: FORM_PATH, seed });
+
+  await expect(getButton(page, "Repeat, Never")).toBeInViewport({ ratio: 0.9 });
+});
+
+test("on a small phone a drag scrolls the sheet back to its presets", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { path: FORM_PATH, seed });
+  await expect(getButton(page, "+1 week, Jan 15")).not.toBeInViewport();
+  await dragBy(page, getButton(page, "Date, Tomorrow"), { dy: 280 });
+
+  await expect(getButton(page, "+1 week, Jan 15")).toBeInViewport();
+});

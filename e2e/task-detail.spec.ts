@@ -1,0 +1,63 @@
+import { expect, openApp, relaunchApp, test } from "./support/fixtures";
+
+const path = "/task/trip";
+const task = { id: "trip", title: "Plan the trip" };
+
+test("an edited title and note survive a relaunch", async ({ page }) => {
+  const titleField = page.getByRole("textbox", { name: "Title", exact: true });
+  const noteField = page.getByRole("textbox", { name: "Note" });
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await titleField.fill("Plan the Lisbon trip");
+  await noteField.fill("Flights first\nThen the flat");
+  await page.getByRole("button", { name: "Back" }).tap();
+
+  await relaunchApp(page, path);
+  await expect(titleField).toHaveValue("Plan the Lisbon trip");
+  await expect(noteField).toHaveValue("Flights first\nThen the flat");
+});
+
+test("Return adds one subtask after another", async ({ page }) => {
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await page.getByRole("textbox", { name: "Add subtask" }).tap();
+  await page.keyboard.type("Book flights\nPack\n");
+
+  await expect(page.getByRole("checkbox").first()).toHaveAccessibleName("Book flights");
+  await expect(page.getByRole("checkbox").last()).toHaveAccessibleName("Pack");
+});
+
+test("an empty Return ends subtask entry", async ({ page }) => {
+  const subtaskField = page.getByRole("textbox", { name: "Add subtask" });
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await subtaskField.press("Enter");
+
+  await expect(subtaskField).not.toBeFocused();
+  await expect(page.getByRole("checkbox")).toHaveCount(0);
+});
+
+test("checking a subtask updates the count", async ({ page }) => {
+  const subtasks = [{ title: "Book flights" }, { title: "Pack" }];
+  await openApp(page, { path, seed: { tasks: [{ ...task, subtasks }] } });
+  await page.getByRole("checkbox", { name: "Pack" }).tap();
+
+  await expect(page.getByRole("heading", { name: "Subtasks · 1 of 2" })).toBeVisible();
+});
+
+test("a task with an open subtask is completed after a confirmation", async ({ page }) => {
+  await openApp(page, { path, seed: { tasks: [{ ...task, subtasks: [{ title: "Pack" }] }] } });
+  await page.getByRole("button", { name: "Mark done" }).tap();
+  await page
+    .getByRole("alertdialog", { name: "1 subtask is still open" })
+    .getByRole("button", { name: "Mark done anyway" })
+    .tap();
+
+  await expect(page.getByText("Completed “Plan the trip”")).toBeVisible();
+});
+
+test("deleting returns to the List, where Undo brings the task back", async ({ page }) => {
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await page.getByRole("button", { name: "Delete task" }).tap();
+  await page.getByRole("button", { name: "Undo" }).tap();
+
+  await expect(page.getByRole("tab", { name: "List", selected: true })).toBeVisible();
+  await expect(page.getByText("Plan the trip", { exact: true })).toBeVisible();
+});
