@@ -12,7 +12,9 @@ export const SHEET_ROUTE_NAMES = new Set([
 
 /** Closes every pushed screen and sheet, and shows the List. */
 export function goToList(): void {
-  router.dismissTo("/");
+  // The tab navigator ignores `dismissTo`.
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.navigate("/");
 }
 
 /** Closes the top screen or sheet. */
