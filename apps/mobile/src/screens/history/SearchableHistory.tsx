@@ -98,7 +98,7 @@ function NoMatches(): ReactElement {
   return (
     <EmptyState
       icon="search"
-      message="No title or note has that. Try fewer or shorter words."
+      message="Search covers titles and notes. Try fewer or shorter words."
       title="No matching tasks"
       tone="neutral"
     />

@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, Linking, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
@@ -9,6 +9,27 @@ import { StackScreen } from "@/components/StackScreen";
 import { Text } from "@/components/Text";
 import { goBack } from "@/screens/shell/navigation";
 import { spacing } from "@/theme";
+
+const CREDITS = [
+  {
+    icon: "text-outline",
+    label: "Inter",
+    subtitle: "SIL Open Font License",
+    url: "https://rsms.me/inter/",
+  },
+  {
+    icon: "shapes-outline",
+    label: "Ionicons",
+    subtitle: "MIT License",
+    url: "https://ionic.io/ionicons",
+  },
+  {
+    icon: "code-slash-outline",
+    label: "Expo and React Native",
+    subtitle: "MIT License",
+    url: "https://expo.dev",
+  },
+] as const;
 
 export function AboutScreen(): ReactElement {
   return (
@@ -24,7 +45,7 @@ export function AboutScreen(): ReactElement {
           Offhand
         </Text>
         <Text align="center" color="textSecondary" variant="callout">
-          Write it down, and get on with your day.
+          Write it down and move on.
         </Text>
         <Text color="textSecondary" selectable variant="metadata">
           Version {Constants.expoConfig?.version}
@@ -51,9 +72,9 @@ export function AboutScreen(): ReactElement {
       </Card>
       <SectionLabel>Made with</SectionLabel>
       <Card>
-        <CardRow icon="text-outline" label="Inter" subtitle="SIL Open Font License" />
-        <CardRow icon="shapes-outline" label="Ionicons" subtitle="MIT License" />
-        <CardRow icon="code-slash-outline" label="React Native and Expo" subtitle="MIT License" />
+        {CREDITS.map(({ url, ...credit }) => (
+          <CardRow key={url} onPress={() => Linking.openURL(url)} {...credit} />
+        ))}
       </Card>
     </StackScreen>
   );

@@ -71,7 +71,7 @@ function SwipeScene({ progress, distancePercent, panes }: SwipeSceneProps): Reac
           ))}
         </Animated.View>
         <View style={styles.displacedRow}>
-          <SceneRow title="Call the dentist" />
+          <SceneRow title="Call the dentist about Thursday" />
         </View>
       </View>
       <SceneRow title="Water the plants" />
