@@ -16,7 +16,7 @@ const EXPORT_OPTIONS = [
     format: "backup",
     icon: "archive-outline",
     label: "Backup",
-    subtitle: "A complete JSON file that Offhand can import",
+    subtitle: "A complete copy that you can import",
   },
   {
     format: "csv",
