@@ -9,7 +9,7 @@ export type ImmediateNotification = {
   incomingShareId?: string;
 };
 
-/** Fires once at `fireAtMs`, without repeats. */
+/** Fires once at `fireAtMs`. Its `id` must differ from that of every immediate notification. */
 export type OneShotReminder = ImmediateNotification & { fireAtMs: number };
 
 export type ShareAction = { type: "accept" | "decline"; shareId: string };

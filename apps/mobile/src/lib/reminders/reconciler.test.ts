@@ -181,6 +181,17 @@ test("a refused request does not keep the others from being scheduled", async ()
   expect(listPendingTimes(app)).toHaveLength(12);
 });
 
+test("a refused request is retried in the next minute", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await startTestReminders([{ ...TASK_WITH_REMINDER, reminderOn: false }]);
+  jest.spyOn(app.notifications, "scheduleRequest").mockRejectedValueOnce(new Error("Refused."));
+
+  app.taskActions.updateTask("dentist", { reminderOn: true });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(listPendingTimes(app)).toHaveLength(13);
+});
+
 test("removing a one-shot reminder cancels it", async () => {
   const app = await startTestReminders([]);
   app.reminders.setOneShotReminders([ONE_SHOT_REMINDER]);

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { subscribeToBackground, subscribeToForeground } from "../app-state";
 import type { AppCore, Feature } from "../core";
+import { subscribeToTimeZone } from "../dates/time-zone-key";
 import type { Commit } from "../tasks/commit";
 import { createActionProcessor } from "./actions";
 import type { NotificationAdapter } from "./notification-adapter";
@@ -44,7 +45,6 @@ export async function openReminders(
   const actions = createActionProcessor(core, adapter);
   let remotePushHandler = async (): Promise<void> => undefined;
   let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
-  let timeZoneOffset = new Date().getTimezoneOffset();
   let isRunning = false;
 
   async function reconcilePlan(): Promise<void> {
@@ -94,9 +94,9 @@ export async function openReminders(
 
   function handleClockTick(): void {
     void logFailure("set the badge count", reconciler.updateBadge());
-    const previousOffset = timeZoneOffset;
-    timeZoneOffset = new Date().getTimezoneOffset();
-    if (timeZoneOffset !== previousOffset) scheduleReconciliation();
+    // Without permission, iOS can refuse every request, and a retry would fail too.
+    const isGranted = permissions.store.getState().notifications === "granted";
+    if (isGranted && store.getState().hasSchedulingFailed) scheduleReconciliation();
   }
 
   // A request keeps the precision that was permitted when it was scheduled.
@@ -118,6 +118,7 @@ export async function openReminders(
       core.tasks.subscribeToCommits(handleCommit),
       core.settings.subscribe(scheduleReconciliation),
       core.clock.subscribe(handleClockTick),
+      subscribeToTimeZone(core.clock, scheduleReconciliation),
       permissions.store.subscribe(rescheduleAfterPermissionChange),
       subscribeToForeground(refreshFromSystem),
       // Timers stop in the background, so the last edit cannot wait for its delay.

@@ -40,7 +40,7 @@ export function SoundSheet({ taskId }: { taskId?: string }): ReactElement {
     <Sheet
       footer={<Button label="Done" onPress={goBack} />}
       onClose={goBack}
-      subtitle={task?.title ?? "For tasks without a sound of their own"}
+      subtitle={task?.title ?? "The default for reminders"}
       title="Sound"
     >
       <Card aria-label="Sound" role="radiogroup" variant="inset">

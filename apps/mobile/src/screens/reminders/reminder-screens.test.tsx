@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useAudioPlayer } from "expo-audio";
 
 import { createFakeNotifications } from "../../../dev/fakes/fake-notifications";
-import { renderWithRuntime } from "../../../test/render-app";
+import { renderApp, renderWithRuntime } from "../../../test/render-app";
 import { TASK_WITH_REMINDER, waitForReconciliation } from "../../../test/test-reminders";
+import { createTestRuntime } from "../../../test/test-runtime";
 import { NotificationPermissionBanner } from "./NotificationPermissionBanner";
 import { ReminderSettings } from "./ReminderSettings";
 import { SoundSheet } from "./SoundSheet";
@@ -91,4 +92,14 @@ test("Try again schedules the reminders that the system refused", async () => {
 
   expect(notifications.store.getState().pending).toHaveLength(13);
   expect(screen.queryByText("Some reminders couldn’t be set.")).toBeNull();
+});
+
+test("a tap from before the first render opens its task", async () => {
+  jest.useFakeTimers();
+  const runtime = await createTestRuntime();
+  runtime.reminders.store.setState({ pendingRoute: "/task/dentist" });
+
+  const { getUrl } = await renderApp({ runtime, tasks: [{ id: "dentist" }] });
+
+  expect(getUrl()).toBe("/task/dentist");
 });
