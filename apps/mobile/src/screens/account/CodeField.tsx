@@ -36,10 +36,14 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           aria-label={`${CODE_LENGTH}-digit code`}
           autoComplete="one-time-code"
           autoFocus
+          // `caretHidden` can also suppress the Paste menu.
+          cursorColor="transparent"
           inputMode="numeric"
           onBlur={() => setIsFocused(false)}
           onChangeText={(text) => onChange(parseCodeInput(code, text))}
           onFocus={() => setIsFocused(true)}
+          selectionColor="transparent"
+          selectionHandleColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
           value={code}
         />
@@ -64,6 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   activeCell: { borderColor: colors.primary, backgroundColor: colors.surfaceRaised },
   invalidCell: { borderColor: colors.error, backgroundColor: colors.surfaceRaised },
-  // iOS ignores touches below an opacity of 0.01. The tiny font makes every tap land after the text.
-  input: { opacity: 0.02, fontSize: 1 },
+  // The tiny font makes every tap land after the text.
+  input: { color: "transparent", fontSize: 1 },
 }));

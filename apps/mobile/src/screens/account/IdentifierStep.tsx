@@ -64,7 +64,7 @@ export function IdentifierStep({
   return (
     <SignInStep
       icon="people-outline"
-      message="Send tasks and reminders to other people, and get theirs. The rest of your list stays private."
+      message="Swap tasks and reminders with other people. Your own list stays private."
       onBack={goBack}
       title="Sign in to share"
     >

@@ -36,7 +36,7 @@ export function ProfileCard({ user, isEditable }: ProfileCardProps): ReactElemen
       </View>
       {isEditable && (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label="Edit name"
           onPress={() => setIsEditing(true)}
           size={36}

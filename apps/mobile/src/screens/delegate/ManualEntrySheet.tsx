@@ -31,6 +31,7 @@ export function ManualEntrySheet({
   children,
 }: ManualEntrySheetProps): ReactElement {
   const isIdentifierLike = /[@\d]/.test(initialText);
+  const wasRequested = onBack !== undefined;
   const identifierInput = useRef<TextInputHandle>(null);
   const [name, setName] = useState(isIdentifierLike ? "" : initialText);
   const [identifierText, setIdentifierText] = useState(isIdentifierLike ? initialText : "");
@@ -61,23 +62,27 @@ export function ManualEntrySheet({
       <TextField
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={wasRequested && name === ""}
         enterKeyHint="next"
         error={nameError}
         label="Name"
         onChangeText={setName}
         onSubmitEditing={() => identifierInput.current?.focus()}
+        placeholder="Who is it for?"
         submitBehavior="submit"
         value={name}
       />
       <TextField
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={wasRequested && name !== ""}
         enterKeyHint="send"
         error={hasSubmitted ? identifierError : null}
         inputMode="email"
         label="Phone or e-mail"
         onChangeText={setIdentifierText}
         onSubmitEditing={submitEntry}
+        placeholder="name@example.com"
         ref={identifierInput}
         submitBehavior="submit"
         value={identifierText}

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Avatar } from "@/components/Avatar";
 import { CardRow } from "@/components/CardRow";
 import { Chip } from "@/components/Chip";
 import { UNKNOWN_NAME } from "@/lib/sharing/people/names";
@@ -10,6 +9,7 @@ import type { Task } from "@/lib/tasks/model";
 import { useRuntime } from "@/runtime/runtime-context";
 import { useSession } from "@/screens/account/use-session";
 
+import { CardAvatar } from "./CardAvatar";
 import { DELIVERY_CHIPS, type DeliveryStatus, getDeliveryStatus } from "./delivery-status";
 import { RemindRow } from "./RemindRow";
 
@@ -18,7 +18,7 @@ const STATUS_DESCRIPTIONS: Record<DeliveryStatus, string> = {
   failed: "Couldn’t be sent",
   queued: "Waiting to be sent",
   pending: "Hasn’t answered yet",
-  accepted: "Is on it",
+  accepted: "Working on it",
   done: "Finished this task",
 };
 
@@ -40,7 +40,7 @@ export function DelegationRows({ task }: { task: Task }): ReactElement {
     <>
       <CardRow
         label={name}
-        leading={<Avatar name={name} />}
+        leading={<CardAvatar name={name} />}
         subtitle={share?.error ?? description}
         subtitleColor={share?.error ? "error" : undefined}
         trailing={status !== "unshared" && <Chip {...DELIVERY_CHIPS[status]} />}

@@ -5,7 +5,6 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
 import { ConfirmationDialog } from "@/components/ConfirmationDialog";
-import { EmptyState } from "@/components/EmptyState";
 import { Sheet } from "@/components/Sheet";
 import { describeRequestError } from "@/lib/sharing/account/describe-request-error";
 import { getFirstName, getSenderName } from "@/lib/sharing/people/names";
@@ -15,6 +14,7 @@ import { goBack } from "@/screens/shell/navigation";
 import { spacing } from "@/theme";
 
 import { IncomingTaskSummary } from "./IncomingTaskSummary";
+import { MissingShareSheet } from "./MissingShareSheet";
 import { useInboxCommands } from "./use-inbox-commands";
 
 export function IncomingTaskSheet({ shareId }: { shareId: string }): ReactElement {
@@ -35,17 +35,7 @@ export function IncomingTaskSheet({ shareId }: { shareId: string }): ReactElemen
   });
   const share = inboxShare ?? answeredShare ?? block.variables;
 
-  if (!share) {
-    return (
-      <Sheet onClose={goBack} title="Inbox">
-        <EmptyState
-          icon="file-tray-outline"
-          message="It was already answered, or its sender took it back."
-          title="This task is no longer waiting"
-        />
-      </Sheet>
-    );
-  }
+  if (!share) return <MissingShareSheet />;
 
   const senderName = getSenderName(share);
   const answerShare = (command: (share: Share) => void): void => {

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { SectionLabel } from "@/components/SectionLabel";
@@ -9,6 +8,7 @@ import type { Task } from "@/lib/tasks/model";
 import { isOpen } from "@/lib/tasks/queries";
 import type { ShareState } from "@/lib/tasks/share-state";
 
+import { CardAvatar } from "./CardAvatar";
 import { DelegationRows } from "./DelegationRows";
 
 function describeReceivedTask(task: Task, share: ShareState): string {
@@ -40,7 +40,7 @@ export function TaskSharingCard({ task }: { task: Task }): ReactElement | null {
         {share && outcome ? (
           <CardRow
             label={share.role === "recipient" ? `From ${share.personName}` : share.personName}
-            leading={<Avatar name={share.personName} />}
+            leading={<CardAvatar name={share.personName} />}
             subtitle={outcome}
           />
         ) : (

@@ -4,7 +4,6 @@ import type { Share } from "@/api/types";
 import { markUnsent } from "../../tasks/delegation";
 import type { SharingContext } from "../context";
 import { linkPersonToAccount } from "../people/recipients";
-import { queueTaskWrites } from "../reconcile";
 import { findSharedTask, type ShareRef } from "../shared-tasks";
 import { applyShares } from "../updates/apply-shares";
 import type { ShareWrite } from "./share-write";
@@ -30,11 +29,8 @@ export function applyWriteResult(
     saveRefusal(context, ref, result.error);
   }
   context.queue.settleWrite(ref, write);
-
-  // Planning again would queue a refused transition again.
-  if (result.type === "refused" && write.type === "status") return;
-  const task = findSharedTask(context.tasks, ref);
-  if (task) queueTaskWrites(context, task);
+  // The later writes of a share that was not created have nothing to change.
+  if (write.type === "create" && result.type !== "saved") context.queue.setWrites(ref, []);
 }
 
 function saveMatch(

@@ -2,6 +2,8 @@ import type { ApiClient } from "@/api/client";
 import type { Share } from "@/api/types";
 
 import { DAY_MS, type Instant } from "../../dates/local-date";
+import type { Task } from "../../tasks/model";
+import { TOMBSTONE_LIFETIME_MS } from "../../tasks/persistence";
 import { isShareOpen } from "../../tasks/share-state";
 import { waitWithTimeout } from "../../wait-with-timeout";
 import type { AccountScope, SharingContext } from "../context";
@@ -19,7 +21,7 @@ export async function fetchShares(
   const api = await context.session.getApi(accountId);
   const previousCursor = context.feed.getState().cursor;
   const { shares, cursor } = await fetchAllPages(api, previousCursor);
-  if (shares.length > 0) await loadMissingTasks(context, accountId, shares);
+  if (shares.length > 0) await loadRelatedTasks(context, accountId, shares);
   if (signal.aborted) return;
 
   applyShares(context, accountId, shares);
@@ -46,8 +48,8 @@ async function fetchAllPages(
   return { shares: [...sharesById.values()], cursor: page.cursor };
 }
 
-/** Looks in iCloud and in the archive before a share is treated as having no task. */
-async function loadMissingTasks(
+/** Reads iCloud and the archive only when a share needs it, because both are slow. */
+async function loadRelatedTasks(
   context: SharingContext,
   accountId: string,
   shares: Share[],
@@ -56,14 +58,21 @@ async function loadMissingTasks(
   const untrackedShares = shares.filter(
     ({ id, status }) => isShareOpen(status) && !tasksByShareId.has(id),
   );
-  if (
-    untrackedShares.some((share) => share.toUserId === accountId && share.status === "accepted")
-  ) {
+  if (shares.some((share) => needsSync(share, tasksByShareId.get(share.id), accountId))) {
     await waitWithTimeout(context.runSync(), SYNC_TIMEOUT_MS);
   }
   if (untrackedShares.some((share) => mayHaveArchivedTask(context, share))) {
     await context.tasks.loadArchive();
   }
+}
+
+/**
+ * A missing task may exist on another device. A task older than a tombstone may have been deleted
+ * there, and changing it before the sync would bring it back.
+ */
+function needsSync(share: Share, task: Task | undefined, accountId: string): boolean {
+  if (task) return Date.now() - Date.parse(task.updatedAt) > TOMBSTONE_LIFETIME_MS;
+  return share.toUserId === accountId && share.status === "accepted";
 }
 
 /**

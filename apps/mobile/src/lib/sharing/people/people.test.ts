@@ -1,0 +1,75 @@
+import { buildPerson, buildTask } from "../../../../test/factories";
+import { indexById } from "../../tasks/commit";
+import { getFirstName } from "./names";
+import { convertContact, listRecentPeople, resolvePerson } from "./recipients";
+import { indexContacts, searchPeople } from "./search-people";
+
+const NOW = new Date("2027-01-08T09:41");
+const CONTACTS = indexContacts([
+  { id: "chloe", name: "Chloé Laurent", phones: ["+44 20 7946 0958"], emails: [] },
+  { id: "empty", name: "", phones: [], emails: [] },
+  { id: "ben", name: "Ben Rossi", phones: [], emails: ["b.rossi@example.com"] },
+]);
+
+test.each([
+  ["", ["ben", "chloe"]],
+  ["laur CHLOE", ["chloe"]],
+  ["(020) 7946", ["chloe"]],
+  ["rossi@ex", ["ben"]],
+  ["zoe", []],
+])("the query %j finds %j", (query, expectedIds) => {
+  expect(searchPeople(CONTACTS, query).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test("a contact gives each valid identifier once", () => {
+  const contact = {
+    id: "maya",
+    name: "Maya",
+    phones: ["(202) 555-0143", "+12025550143", "911"],
+    emails: ["Maya@example.com"],
+  };
+
+  expect(convertContact(contact, "US").identifiers).toEqual(["+12025550143", "maya@example.com"]);
+});
+
+test("a contact gives at most 20 identifiers", () => {
+  const emails = Array.from({ length: 25 }, (_, index) => `maya${index}@example.com`);
+
+  expect(
+    convertContact({ id: "maya", name: "Maya", phones: [], emails }, "US").identifiers,
+  ).toHaveLength(20);
+});
+
+test("a typed address resolves to the stored person and keeps their other fields", () => {
+  const maya = buildPerson({
+    id: "maya",
+    displayName: "Maya Klein",
+    email: "maya@example.com",
+    phoneE164: "+12025550143",
+  });
+
+  const person = resolvePerson(
+    { displayName: "", contactRef: null, identifiers: ["maya@example.com"] },
+    indexById([maya]),
+    NOW,
+  );
+
+  expect(person).toEqual({ ...maya, updatedAt: NOW.toISOString() });
+});
+
+test("the person with the latest delegated task is the most recent", () => {
+  const people = indexById([
+    buildPerson({ id: "jonas", displayName: "Jonas", updatedAt: "2027-01-05T00:00:00.000Z" }),
+    buildPerson({ id: "maya", displayName: "Maya", updatedAt: "2027-01-01T00:00:00.000Z" }),
+  ]);
+  const task = buildTask({ delegateId: "maya", updatedAt: "2027-01-07T00:00:00.000Z" });
+
+  expect(listRecentPeople(people, [task]).map(({ id }) => id)).toEqual(["maya", "jonas"]);
+});
+
+test.each([
+  ["Maya Klein", "Maya"],
+  ["Dr. Okafor", "Dr. Okafor"],
+])("%s is addressed as %s", (name, expected) => {
+  expect(getFirstName(name)).toBe(expected);
+});

@@ -1,0 +1,243 @@
+import { MAYA } from "../../../test/fake-sharing-server";
+import {
+  countQueueEntries,
+  delegateNewTask,
+  deliverUpdates,
+  getOnlyShare,
+  listInboxTitles,
+  listNotificationTitles,
+  listRequestBodies,
+  loseRequest,
+  relaunchDevice,
+  setUpAcceptedShare,
+  setUpParticipants,
+  setUpPendingShare,
+  signInDevice,
+} from "../../../test/sharing-device";
+import { listActiveTitles } from "../../../test/test-core";
+import { MINUTE_MS } from "../dates/local-date";
+import { getNotificationId } from "./updates/share-notifications";
+
+const REMINDER_AT_TEN = { dueAt: "2027-01-08T10:00", hasTime: true, reminderOn: true };
+
+test("a received task is announced once across fetches and a relaunch", async () => {
+  const { recipient } = await setUpPendingShare();
+
+  const relaunched = await relaunchDevice(recipient);
+  await deliverUpdates(relaunched);
+
+  expect(listInboxTitles(relaunched)).toEqual(["Book the venue"]);
+  expect(listNotificationTitles(relaunched)).toEqual(["Alex sent you a task"]);
+});
+
+test("a fetch reads every page, and the Inbox lists the newest first", async () => {
+  const { sender, recipient } = await setUpParticipants();
+  for (const title of ["A", "B", "C", "D", "E"]) {
+    delegateNewTask(sender, MAYA, { title });
+    await deliverUpdates();
+  }
+
+  await recipient.sharing.refreshShares();
+
+  expect(listInboxTitles(recipient)).toEqual(["E", "D", "C", "B", "A"]);
+});
+
+test.each([
+  ["accept", "accepted"],
+  ["decline", "declined"],
+])("the notification's %s button reports %s", async (actionId, expectedStatus) => {
+  const { server, recipient, shareId } = await setUpPendingShare();
+
+  recipient.notifications.pressAction(getNotificationId(shareId), actionId);
+  await recipient.flushPendingWrites();
+
+  expect(getOnlyShare(server).status).toBe(expectedStatus);
+});
+
+test("a second answer to the same share changes nothing", async () => {
+  const { server, recipient, shareId } = await setUpPendingShare();
+
+  recipient.sharing.inbox.acceptShare(shareId);
+  recipient.sharing.inbox.declineShare(shareId);
+  await deliverUpdates();
+
+  expect(getOnlyShare(server).status).toBe("accepted");
+});
+
+test("a share declined offline stays out of the Inbox after a relaunch", async () => {
+  const { recipient, shareId } = await setUpPendingShare();
+  recipient.network.fault = loseRequest;
+
+  recipient.sharing.inbox.declineShare(shareId);
+
+  expect(listInboxTitles(await relaunchDevice(recipient))).toEqual([]);
+});
+
+test("deleting an open received task reports declined", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+
+  recipient.taskActions.deleteTask(receivedTaskId);
+  await deliverUpdates();
+
+  expect(getOnlyShare(server).status).toBe("declined");
+});
+
+test("deleting a completed received task leaves the share done", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+
+  recipient.taskActions.completeTask(receivedTaskId);
+  recipient.taskActions.deleteTask(receivedTaskId);
+  await deliverUpdates();
+
+  expect(getOnlyShare(server).status).toBe("done");
+});
+
+test("completing a received task that was made repeating reports done", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+  recipient.taskActions.setRepeatPattern(receivedTaskId, {
+    freq: "daily",
+    interval: 1,
+    weekdays: null,
+    endsAt: null,
+  });
+
+  recipient.taskActions.completeTask(receivedTaskId);
+  await deliverUpdates();
+
+  expect(getOnlyShare(server).status).toBe("done");
+});
+
+test("a task accepted, completed and cleared offline is reported without loading the archive", async () => {
+  const { server, recipient, shareId, receivedTaskId } = await setUpPendingShare();
+  recipient.network.fault = loseRequest;
+  recipient.sharing.inbox.acceptShare(shareId);
+  recipient.taskActions.completeTask(receivedTaskId);
+  recipient.taskActions.archiveDoneTasks();
+
+  const relaunched = await relaunchDevice(recipient);
+  relaunched.network.fault = null;
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(listRequestBodies(server, "PATCH /shares/:id")).toEqual([
+    { status: "accepted" },
+    { status: "done" },
+  ]);
+  expect(relaunched.tasks.store.getState()).toMatchObject({
+    orderedTasks: [],
+    isArchiveLoaded: false,
+  });
+});
+
+test("a cancelled share leaves the Inbox and the notification center", async () => {
+  const { sender, recipient, sentTaskId } = await setUpPendingShare();
+
+  sender.sharing.revokeDelegation(sentTaskId);
+  await deliverUpdates(recipient);
+
+  expect(listInboxTitles(recipient)).toEqual([]);
+  expect(recipient.notifications.getDisplayedNotifications()).toEqual([]);
+});
+
+test("a task accepted after its cancellation stays, marked as cancelled", async () => {
+  const { sender, recipient, shareId, sentTaskId, receivedTaskId } = await setUpPendingShare();
+  sender.sharing.revokeDelegation(sentTaskId);
+  await deliverUpdates();
+
+  recipient.sharing.inbox.acceptShare(shareId);
+  await deliverUpdates(recipient);
+
+  expect(recipient.tasks.getTask(receivedTaskId)).toMatchObject({
+    state: "collected",
+    share: { status: "cancelled", error: null },
+  });
+  expect(countQueueEntries(recipient)).toBe(0);
+});
+
+test("Undo of a deletion applies the changes that arrived meanwhile", async () => {
+  const { sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
+  recipient.undo.offerUndo("delete", recipient.taskActions.deleteTask(receivedTaskId));
+  sender.taskActions.renameTask(sentTaskId, "Book the hall");
+  await deliverUpdates(recipient);
+
+  recipient.undo.applyUndo();
+
+  expect(listActiveTitles(recipient)).toEqual(["Book the hall"]);
+});
+
+test("a pending share's reminder fires once for the recipient and never for the sender", async () => {
+  const { sender, recipient } = await setUpPendingShare(REMINDER_AT_TEN);
+  await Promise.all([sender.flushPendingWrites(), recipient.flushPendingWrites()]);
+
+  jest.setSystemTime(new Date("2027-01-08T10:31"));
+
+  expect(listNotificationTitles(recipient)).toEqual(["Alex sent you a task", "Book the venue"]);
+  expect(listNotificationTitles(sender)).toEqual([]);
+});
+
+test("an accepted share's reminder repeats", async () => {
+  const { recipient } = await setUpAcceptedShare(REMINDER_AT_TEN);
+  await recipient.flushPendingWrites();
+
+  jest.setSystemTime(new Date("2027-01-08T10:16"));
+
+  expect(listNotificationTitles(recipient)).toEqual([
+    "Alex sent you a task",
+    "Book the venue",
+    "Book the venue",
+  ]);
+});
+
+test("a reinstalled app recreates accepted tasks without notifying", async () => {
+  const { server } = await setUpAcceptedShare();
+
+  const reinstalled = await signInDevice(server, MAYA);
+
+  expect(listActiveTitles(reinstalled)).toEqual(["Book the venue"]);
+  expect(listNotificationTitles(reinstalled)).toEqual([]);
+});
+
+test("a recreated task is older than any version from another device", async () => {
+  const { server, receivedTaskId } = await setUpAcceptedShare();
+
+  const reinstalled = await signInDevice(server, MAYA);
+
+  expect(reinstalled.tasks.getTask(receivedTaskId)?.updatedAt).toBe(getOnlyShare(server).createdAt);
+});
+
+test("a second device completes the task instead of reopening the share", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+  const secondDevice = await signInDevice(server, MAYA);
+
+  recipient.taskActions.completeTask(receivedTaskId);
+  await deliverUpdates(secondDevice);
+
+  expect(secondDevice.tasks.getTask(receivedTaskId)?.state).toBe("done");
+  expect(getOnlyShare(server).status).toBe("done");
+});
+
+test("a completion that arrives by sync is reported", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+
+  recipient.taskActions.transformTask(
+    receivedTaskId,
+    (task) => ({ ...task, state: "done" }),
+    "sync",
+  );
+  await deliverUpdates();
+
+  expect(getOnlyShare(server).status).toBe("done");
+});
+
+test("a share reopened after its sender archived the task is cancelled", async () => {
+  const { server, sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
+  recipient.taskActions.completeTask(receivedTaskId);
+  await deliverUpdates(sender);
+  sender.taskActions.completeTask(sentTaskId);
+  sender.taskActions.archiveDoneTasks();
+  const relaunchedSender = await relaunchDevice(sender);
+
+  recipient.taskActions.restoreTask(receivedTaskId);
+  await deliverUpdates(relaunchedSender);
+
+  expect(getOnlyShare(server).status).toBe("cancelled");
+});
