@@ -1,15 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { expect, openApp, type OpenAppOptions, test } from "../support/fixtures";
-import { ListPage } from "../support/list-page";
+import { expect, type OpenAppOptions, test } from "../support/fixtures";
+import { type ListPage, openList } from "../support/list-page";
 import { captureState } from "../support/screenshot";
 
 const TABLET_MIN_WIDTH_PX = 820;
-
-async function openList(page: Page, options?: OpenAppOptions): Promise<ListPage> {
-  await openApp(page, options);
-  return new ListPage(page);
-}
 
 async function openListWithoutTip(
   page: Page,

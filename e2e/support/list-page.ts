@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { expect } from "./fixtures";
-import { type ActiveTouch, getCenter, startTouch } from "./touch";
+import { expect, openApp, type OpenAppOptions } from "./fixtures";
+import { type ActiveTouch, getCenter, startPan, startTouch } from "./touch";
 
 export type Section = "collected" | "processed" | "delegated" | "done";
 export type SwipeActionLabel = "Done" | "Defer" | "Schedule" | "Delegate";
@@ -81,9 +81,7 @@ export class ListPage {
   /** Pulls down by `distance` points, or up if it is negative. */
   async startPull(distance: number): Promise<ActiveTouch> {
     const { x, y, width, height } = await getSettledBox(this.list);
-    const touch = await startTouch(this.page, { x: x + width / 2, y: y + height / 2 });
-    await touch.moveBy({ dy: distance });
-    return touch;
+    return startPan(this.page, { x: x + width / 2, y: y + height / 2 }, { dy: distance });
   }
 
   async pullDown(distance = 70): Promise<void> {
@@ -98,9 +96,7 @@ export class ListPage {
   async startSwipe(title: string, fraction: number): Promise<ActiveTouch> {
     const { x, y, width, height } = await getSettledBox(this.getRow(title));
     const startX = fraction > 0 ? x + EDGE_MARGIN_PX : x + width - EDGE_MARGIN_PX;
-    const touch = await startTouch(this.page, { x: startX, y: y + height / 2 });
-    await touch.moveBy({ dx: width * fraction });
-    return touch;
+    return startPan(this.page, { x: startX, y: y + height / 2 }, { dx: width * fraction });
   }
 
   async swipeRow(title: string, fraction: number): Promise<void> {
@@ -122,6 +118,7 @@ export class ListPage {
 
   /** Long-presses a row and moves it onto the row of `targetTitle`. */
   async startDrag(title: string, targetTitle: string): Promise<ActiveTouch> {
+    await getSettledBox(this.getRow(title));
     const target = await getCenter(this.getRow(targetTitle));
     const origin = await getCenter(this.getRow(title));
     const touch = await startTouch(this.page, origin);
@@ -133,4 +130,9 @@ export class ListPage {
   async dragRow(title: string, targetTitle: string): Promise<void> {
     await (await this.startDrag(title, targetTitle)).release();
   }
+}
+
+export async function openList(page: Page, options?: OpenAppOptions): Promise<ListPage> {
+  await openApp(page, options);
+  return new ListPage(page);
 }

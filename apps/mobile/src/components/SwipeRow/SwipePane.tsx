@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle, withTiming } from "react-
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing, tones, useTheme } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, tones, transitions, useTheme } from "@/theme";
 
 import type { Swipe, SwipeDirection, SwipeStage } from "./swipe";
 import { SwipeMenuButton } from "./SwipeMenuButton";
@@ -42,7 +42,10 @@ export function SwipePane({
   }));
 
   return (
-    <Animated.View style={[styles.pane, styles[`${direction}Pane`], paneStyle]}>
+    <Animated.View
+      exiting={action.removesRow ? transitions.fadeOut : undefined}
+      style={[styles.pane, styles[`${direction}Pane`], paneStyle]}
+    >
       {menu?.actions.map((menuAction) => (
         <SwipeMenuButton action={menuAction} key={menuAction.label} onClose={onClose} />
       ))}

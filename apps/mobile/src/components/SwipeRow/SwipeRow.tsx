@@ -21,6 +21,7 @@ type SwipeRowProps = {
   group: SwipeGroup;
   leftSwipe?: Swipe;
   rightSwipe?: Swipe;
+  isEnabled?: boolean;
   testID?: string;
   children: ReactNode;
 };
@@ -31,12 +32,13 @@ export function SwipeRow({
   group,
   leftSwipe,
   rightSwipe,
+  isEnabled = true,
   testID,
   children,
 }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const { gesture, offset, rowWidth, stage, visibleSwipes, closeRow, previewRightMenu } =
-    useSwipeGesture({ left: leftSwipe, right: rightSwipe }, group);
+    useSwipeGesture({ left: leftSwipe, right: rightSwipe }, group, isEnabled);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   useImperativeHandle(ref, () => ({ previewRightMenu }));
 

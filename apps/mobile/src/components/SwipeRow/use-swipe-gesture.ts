@@ -39,7 +39,11 @@ type SwipeGesture = {
   previewRightMenu: () => void;
 };
 
-export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture {
+export function useSwipeGesture(
+  swipes: Swipes,
+  group: SwipeGroup,
+  isEnabled: boolean,
+): SwipeGesture {
   const rowId = useId();
   const [visibleSwipes, setVisibleSwipes] = useState<Swipes | null>(null);
   const offset = useSharedValue(0);
@@ -47,7 +51,7 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
   const stage = useSharedValue<SwipeStage>("closed");
   const origin = useSharedValue({ touchX: 0, offset: 0 });
 
-  const { isLocked, isSwiping } = group;
+  const { isSwiping } = group;
   const leftRules = getSwipeRules(swipes.left);
   const rightRules = getSwipeRules(swipes.right);
 
@@ -103,13 +107,10 @@ export function useSwipeGesture(swipes: Swipes, group: SwipeGroup): SwipeGesture
   };
 
   const gesture = Gesture.Pan()
+    .enabled(isEnabled)
     .maxPointers(1)
     .activeOffsetX([-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT])
     .failOffsetY([-ACTIVATION_DISTANCE_PT, ACTIVATION_DISTANCE_PT])
-    .onTouchesMove((_event, manager) => {
-      "worklet";
-      if (isLocked.get()) manager.fail();
-    })
     .onBegin((event) => {
       "worklet";
       origin.set({ touchX: event.absoluteX, offset: stage.get() === "menu" ? offset.get() : 0 });

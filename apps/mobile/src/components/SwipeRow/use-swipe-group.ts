@@ -5,21 +5,15 @@ type OpenRow = { id: string; close: () => void };
 
 /** Coordinates the rows of one list, so that at most one is open. */
 export type SwipeGroup = {
-  /** While true, no row starts a swipe. */
-  isLocked: SharedValue<boolean>;
   /** True while a finger moves a row. */
   isSwiping: SharedValue<boolean>;
   setOpenRow: (row: OpenRow) => void;
   closeOpenRow: () => void;
 };
 
-function createSwipeGroup(
-  isLocked: SharedValue<boolean>,
-  isSwiping: SharedValue<boolean>,
-): SwipeGroup {
+function createSwipeGroup(isSwiping: SharedValue<boolean>): SwipeGroup {
   let openRow: OpenRow | null = null;
   return {
-    isLocked,
     isSwiping,
     setOpenRow(row) {
       if (openRow?.id !== row.id) openRow?.close();
@@ -33,8 +27,7 @@ function createSwipeGroup(
 }
 
 export function useSwipeGroup(): SwipeGroup {
-  const isLocked = useSharedValue(false);
   const isSwiping = useSharedValue(false);
-  const [group] = useState(() => createSwipeGroup(isLocked, isSwiping));
+  const [group] = useState(() => createSwipeGroup(isSwiping));
   return group;
 }

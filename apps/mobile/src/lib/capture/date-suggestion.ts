@@ -19,6 +19,10 @@ export type DateSuggestion = {
 };
 
 const PREPOSITION_PATTERN = /\b(?:(?:on|at|by|due|before|until)\s+)+$/i;
+/** Before these words "on" belongs to the verb: "turn it on tomorrow". */
+const RELATIVE_PHRASE_PATTERN = /^(?:today|tonight|tomorrow|this|next|in|at)\b/i;
+/** Matches that are a date only at the end of the title: "put on sun cream". */
+const TRAILING_ONLY_PATTERN = /^on (?:sun|sat)$/i;
 
 /** Matches that are a date only after a preposition: "1/2 cup", "sun cream", "John 3:16". */
 const AMBIGUOUS_MATCH_PATTERN = /^(?:\d+\/\d+|sun|sat|wed|mon|weekend|weekday|\d:\d\d|\d+ ?[ap])$/i;
@@ -55,6 +59,7 @@ function isDatePhrase(match: ParsedResult, text: string): boolean {
   const isPossessive = /^['’]/.test(textAfter);
   if (!hasDayOrHour || isPossessive) return false;
   if (match.tags().has("result/relativeDate")) return FUTURE_OFFSET_PATTERN.test(match.text);
+  if (TRAILING_ONLY_PATTERN.test(match.text)) return textAfter.trim() === "";
   if (AMBIGUOUS_MATCH_PATTERN.test(match.text)) return PREPOSITION_PATTERN.test(textBefore);
   // Besides "now", this rejects a word that chrono takes for a zone, such as "get" in "6pm get milk".
   return !start.isCertain("timezoneOffset") || /[A-Z]{2,}$/.test(match.text);
@@ -62,7 +67,9 @@ function isDatePhrase(match: ParsedResult, text: string): boolean {
 
 function removeMatch(match: ParsedResult, text: string): string {
   const [textBefore, textAfter] = splitAroundMatch(match, text);
-  const head = textBefore.replace(PREPOSITION_PATTERN, "").replace(/[\s,–-]+$/, "");
+  const hasPhrasalVerb = /\bon\s+$/i.test(textBefore) && RELATIVE_PHRASE_PATTERN.test(match.text);
+  const words = hasPhrasalVerb ? textBefore : textBefore.replace(PREPOSITION_PATTERN, "");
+  const head = words.replace(/[\s,–-]+$/, "");
   const tail = textAfter.replace(/^[\s,.:–-]+/, "");
   return `${head} ${tail}`.trim();
 }

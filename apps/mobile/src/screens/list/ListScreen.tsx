@@ -19,11 +19,13 @@ export function ListScreen(): ReactElement {
   const isTablet = useIsTablet();
   const swipeGroup = useSwipeGroup();
   const isTouched = useSharedValue(false);
+  const isDragging = useSharedValue(false);
   const activeFieldRef = useRef<View>(null);
   const [context] = useState(() => ({
     controller: createListController(runtime),
     swipeGroup,
     isTouched,
+    isDragging,
     activeFieldRef,
   }));
   useEntryRequests(context.controller);

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    paddingTop: spacing.xs,
+    paddingTop: 6,
     paddingEnd: spacing.md,
     backgroundColor: colors.surface,
   },

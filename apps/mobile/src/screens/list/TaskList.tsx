@@ -12,6 +12,7 @@ import { EntryField } from "./entry/EntryField";
 import { useKeyboardAvoidance } from "./entry/use-keyboard-avoidance";
 import { useListContext, useListState } from "./list-context";
 import { buildListItems, groupBySection, isTaskItem, type ListItem } from "./list-items";
+import { UNDO_BAR_CLEARANCE_PT } from "./list-layout";
 import { ListHeader } from "./ListHeader";
 import type { PullAction } from "./pull/pull";
 import { PullIndicator } from "./pull/PullIndicator";
@@ -20,11 +21,9 @@ import { TaskCell } from "./row/TaskCell";
 import { TaskSectionHeader } from "./TaskSectionHeader";
 import { useReorder } from "./use-reorder";
 
-/** Lets the last row scroll clear of the Undo bar. */
-const BOTTOM_PADDING_PT = 76;
+const INITIAL_ITEM_COUNT = 14;
 
 const VIRTUALIZATION_PROPS = {
-  initialNumToRender: 14,
   maxToRenderPerBatch: 8,
   windowSize: 5,
   // Without it, FlatList wraps `renderItem` anew on each render, which re-renders every cell.
@@ -55,7 +54,9 @@ export function TaskList(): ReactElement {
     else controller.openEntry(action);
   }
 
-  const reorderProps = useReorder(buildListItems(sections, collapsedSections, entry));
+  const items = buildListItems(sections, collapsedSections, entry);
+  const entryIndex = entry ? items.indexOf(entry) : 0;
+  const reorderProps = useReorder(items);
   const pull = usePullGesture({
     listRef,
     canClear: sections.done.length > 0,
@@ -99,7 +100,9 @@ export function TaskList(): ReactElement {
           // Android reports no overscroll offset, so the pulls are a pan gesture on both platforms.
           bounces={false}
           overScrollMode="never"
-          contentContainerStyle={{ paddingBottom: BOTTOM_PADDING_PT + keyboardHeight }}
+          contentContainerStyle={{ paddingBottom: UNDO_BAR_CLEARANCE_PT + keyboardHeight }}
+          // The initial items never unmount, so the entry field keeps its focus as a run pushes it down.
+          initialNumToRender={Math.max(INITIAL_ITEM_COUNT, entryIndex + 1)}
           keyboardShouldPersistTaps="handled"
           keyExtractor={getItemKey}
           ListEmptyComponent={EmptyList}

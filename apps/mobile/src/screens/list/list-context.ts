@@ -13,6 +13,7 @@ export type ListContextValue = {
   swipeGroup: SwipeGroup;
   /** True from touch-down on the list until the finger lifts or a row swipe takes it over. */
   isTouched: SharedValue<boolean>;
+  isDragging: SharedValue<boolean>;
   /** The mounted entry field or title editor, which the list keeps above the keyboard. */
   activeFieldRef: RefObject<View | null>;
 };

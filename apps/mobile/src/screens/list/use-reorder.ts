@@ -40,8 +40,7 @@ const CELL_ANIMATIONS = { opacity: 1 };
  */
 export function useReorder(items: ListItem[]): ReorderProps {
   const { taskActions } = useRuntime();
-  const { controller, swipeGroup } = useListContext();
-  const { isLocked } = swipeGroup;
+  const { controller, isDragging } = useListContext();
   const { setDraggedTask } = controller;
   const [refusedDrop, setRefusedDrop] = useState<RefusedDrop | null>(null);
   const [dropCount, setDropCount] = useState(0);
@@ -56,15 +55,15 @@ export function useReorder(items: ListItem[]): ReorderProps {
 
   const onDragStart = useCallback(() => {
     "worklet";
-    isLocked.set(true);
+    isDragging.set(true);
     scheduleOnRN(playDragStartHaptic);
-  }, [isLocked]);
+  }, [isDragging]);
 
   const onDragEnd = useCallback(() => {
     "worklet";
-    isLocked.set(false);
+    isDragging.set(false);
     scheduleOnRN(setDraggedTask, null);
-  }, [isLocked, setDraggedTask]);
+  }, [isDragging, setDraggedTask]);
 
   function onReorder({ from, to }: ReorderableListReorderEvent): void {
     const task = items[from];

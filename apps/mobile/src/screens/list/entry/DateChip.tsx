@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { Chip } from "@/components/Chip";
 import { type DateSuggestion, findDateSuggestion } from "@/lib/capture/date-suggestion";
-import { formatDueAt } from "@/lib/dates/format";
+import { formatDueAtInSentence } from "@/lib/dates/format";
 import { parseLocalDateTime } from "@/lib/dates/local-date";
 import { useRuntime } from "@/runtime/runtime-context";
 import { spacing } from "@/theme";
@@ -24,7 +24,7 @@ export function DateChip({ text, onAccept }: DateChipProps): ReactElement | null
     <View style={styles.row}>
       <Chip
         icon={hasTime ? "alarm-outline" : "calendar-clear-outline"}
-        label={`Schedule for ${formatDueAt(dueAt, hasTime, today)}`}
+        label={`Schedule for ${formatDueAtInSentence(dueAt, hasTime, today)}`}
         onPress={() => onAccept(suggestion)}
         size="large"
         tone="schedule"

@@ -14,8 +14,8 @@ import { createStaleTextFilter } from "./stale-text-filter";
 import { TitleField } from "./TitleField";
 import { useTitleDraft } from "./use-title-draft";
 
-/** More lines would push the field out of the list's mounted rows, so such a paste ends the run. */
-const MAX_SERIAL_PASTE_LINE_COUNT = 12;
+/** Every row above the field stays mounted, so a longer paste ends the run. */
+const MAX_SERIAL_PASTE_LINE_COUNT = 30;
 
 export function EntryField({ entry }: { entry: Entry }): ReactElement {
   const { taskActions } = useRuntime();

@@ -8,7 +8,7 @@ import { exceedsLength, MAX_TITLE_LENGTH } from "@/lib/tasks/limits";
 import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 
 import { useListContext } from "../list-context";
-import { TITLE_INSET_PT } from "../row/row-layout";
+import { TITLE_INSET_PT } from "../list-layout";
 import type { TitleDraft } from "./use-title-draft";
 
 type TitleFieldProps = Omit<TextInputProps, "children"> & {

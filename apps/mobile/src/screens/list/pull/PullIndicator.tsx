@@ -7,11 +7,14 @@ import Animated, {
   useAnimatedStyle,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useStore } from "zustand";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useRuntime } from "@/runtime/runtime-context";
 import { MAX_COMPACT_FONT_SCALE, tones, useTheme } from "@/theme";
 
+import { UNDO_BAR_CLEARANCE_PT } from "../list-layout";
 import type { PullStage } from "./pull";
 import { PullSymbol } from "./PullSymbol";
 
@@ -31,7 +34,7 @@ function getLabel(stage: Exclude<PullStage, "idle">, doneCount: number): string 
     single: "Release to add a task",
     serial: "Release to add several",
     pullingUp: `Pull to clear ${doneTasks}`,
-    clear: `Release to clear ${doneTasks}`,
+    clear: doneCount === 0 ? "Cleared" : `Release to clear ${doneTasks}`,
   }[stage];
 }
 
@@ -45,12 +48,22 @@ export function PullIndicator({ stage, translation, doneCount }: PullIndicatorPr
       if (currentStage !== (previousStage ?? "idle")) scheduleOnRN(setVisibleStage, currentStage);
     },
   );
-  const gapStyle = useAnimatedStyle(() => ({ height: Math.abs(translation.get()) }));
+
+  const isPullUp = visibleStage === "pullingUp" || visibleStage === "clear";
+  const isBehindUndoBar = useStore(
+    useRuntime().undo.store,
+    (state) => isPullUp && state.offer !== null,
+  );
+  const gapStyle = useAnimatedStyle(() => {
+    const height = Math.abs(translation.get());
+    // Growing into the list's bottom padding lifts the label above the Undo bar.
+    const paddingBottom = isBehindUndoBar ? Math.min(height, UNDO_BAR_CLEARANCE_PT) : 0;
+    return { height: height + paddingBottom, paddingBottom };
+  });
   const contentStyle = useAnimatedStyle(() => ({
     opacity: interpolate(Math.abs(translation.get()), FADE_RANGE_PT, [0, 1], "clamp"),
   }));
 
-  const isPullUp = visibleStage === "pullingUp" || visibleStage === "clear";
   const isFinalStage = visibleStage === "serial" || visibleStage === "clear";
   const { foreground, container } = tones[isFinalStage ? "primarySolid" : "primary"];
 

@@ -41,6 +41,6 @@ export function PullSymbol({ stage, color }: PullSymbolProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  symbol: { width: 44, height: 32, alignItems: "center" },
-  layer: { position: "absolute", bottom: 0 },
+  symbol: { width: 44, height: 32, alignItems: "center", justifyContent: "center" },
+  layer: { position: "absolute" },
 });

@@ -45,8 +45,8 @@ type PullGesture = {
 };
 
 export function usePullGesture({ listRef, canClear, onAction }: PullOptions): PullGesture {
-  const { isTouched, swipeGroup } = useListContext();
-  const { isLocked: isDragging, closeOpenRow } = swipeGroup;
+  const { isDragging, isTouched, swipeGroup } = useListContext();
+  const { closeOpenRow } = swipeGroup;
   const scrollOffset = useSharedValue(0);
   const contentHeight = useSharedValue(0);
   const viewportHeight = useSharedValue(0);

@@ -64,6 +64,7 @@ export const TaskRow = memo(function TaskRow({ task, onStartDrag }: TaskRowProps
     <View collapsable={false} style={isDragged && styles.dragged}>
       <SwipeRow
         group={swipeGroup}
+        isEnabled={!isDragged}
         leftSwipe={createDeleteSwipe(actions.delete.onTrigger)}
         ref={swipeRowRef}
         rightSwipe={createRightSwipe(actions, isOpen(task))}

@@ -14,7 +14,7 @@ import { createThemedStyles, sizes, spacing, useIsLargeText, useIsTablet } from 
 
 import { useListContext, useListState } from "../list-context";
 import { getSection, groupBySection } from "../list-items";
-import { TITLE_INSET_PT } from "./row-layout";
+import { TITLE_INSET_PT } from "../list-layout";
 import { TaskIcon } from "./TaskIcon";
 import { TaskMetadata } from "./TaskMetadata";
 import { useMetadataSegments } from "./use-metadata-segments";
@@ -128,7 +128,7 @@ export function TaskRowContent({
           {task.title}
         </Text>
         {segments.length > 0 && (
-          <TaskMetadata lineCount={isLargeText ? 2 : 1} segments={segments} />
+          <TaskMetadata lineCount={isLargeText || task.share?.error ? 3 : 1} segments={segments} />
         )}
       </NativePressable>
       <ShareStatusChip task={task} />

@@ -32,6 +32,7 @@ export function useMetadataSegments(task: Task): MetadataSegment[] {
   if (!isOpen(task)) return [];
 
   const segments: MetadataSegment[] = [];
+  if (task.state === "someday") segments.push({ text: "Someday" });
   if (task.dueAt) {
     const text = formatDueAt(task.dueAt, task.hasTime, today);
     const spokenText = dueStatus === "overdue" ? `overdue, ${text}` : text;

@@ -1,0 +1,37 @@
+/**
+ * On a phone `onLayout` also fires when a view moves, and a drag depends on the offsets that it
+ * reports. The browser's source for it, ResizeObserver, reports size changes only. Observing an
+ * element anew reports it again, so each touch refreshes the elements that have moved.
+ */
+export function reportMovedElements(): void {
+  const observations = new Map<HTMLElement, { observer: ResizeObserver; offsetTop: number }>();
+
+  window.ResizeObserver = class extends ResizeObserver {
+    constructor(callback: ResizeObserverCallback) {
+      super((entries, observer) => {
+        for (const { target } of entries) {
+          if (target instanceof HTMLElement)
+            observations.set(target, { observer, offsetTop: target.offsetTop });
+        }
+        callback(entries, observer);
+      });
+    }
+
+    override unobserve(element: HTMLElement): void {
+      observations.delete(element);
+      super.unobserve(element);
+    }
+  };
+
+  document.addEventListener(
+    "pointerdown",
+    () => {
+      for (const [element, { observer, offsetTop }] of [...observations]) {
+        if (element.offsetTop === offsetTop) continue;
+        observer.unobserve(element);
+        observer.observe(element);
+      }
+    },
+    { capture: true },
+  );
+}
