@@ -1,6 +1,8 @@
+import fc from "fast-check";
+
 import { buildTask, type TaskSeed } from "../../../test/factories";
 import { createEntries } from "./entries";
-import { getNoteExcerpt, searchEntries } from "./search";
+import { createIncrementalSearch, getNoteExcerpt, searchEntries } from "./search";
 import { parseSearchTerms } from "./search-text";
 
 function searchTitles(seeds: TaskSeed[], query: string) {
@@ -31,6 +33,20 @@ test("every word must match, in the title or the note and in any order", () => {
 
 test("a blank query matches every task", () => {
   expect(searchTitles([{ title: "A" }, { title: "B" }], "  ")).toHaveLength(2);
+});
+
+test("for any sequence of queries, an incremental search equals a full search", () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom("a", "b", " "), maxLength: 4 });
+  const textsArbitrary = fc.array(textArbitrary, { minLength: 10 });
+  fc.assert(
+    fc.property(textsArbitrary, textsArbitrary, (titles, queries) => {
+      const entries = createEntries(titles.map((title) => buildTask({ title })));
+      const searchIncrementally = createIncrementalSearch(entries);
+      for (const terms of queries.map(parseSearchTerms)) {
+        expect(searchIncrementally(terms)).toEqual(searchEntries(entries, terms));
+      }
+    }),
+  );
 });
 
 test("a match in the note gives an excerpt that starts one word before it", () => {

@@ -14,6 +14,25 @@ export function searchEntries(
   return matches;
 }
 
+/**
+ * Returns `searchEntries` for `entries`, with the results of the query's prefixes cached. A typed
+ * character then scans only the previous matches, and a deleted one scans nothing.
+ */
+export function createIncrementalSearch(
+  entries: readonly HistoryEntry[],
+): (terms: readonly string[]) => readonly HistoryEntry[] {
+  let prefixResults: { query: string; matches: readonly HistoryEntry[] }[] = [];
+  return (terms) => {
+    const query = terms.join(" ");
+    prefixResults = prefixResults.filter((result) => query.startsWith(result.query));
+    const closestResult = prefixResults.at(-1);
+    if (closestResult?.query === query) return closestResult.matches;
+    const matches = searchEntries(closestResult?.matches ?? entries, terms);
+    prefixResults.push({ query, matches });
+    return matches;
+  };
+}
+
 /** Returns the part of the note that explains a match, or `null` if the title explains it. */
 export function getNoteExcerpt({ title, note }: Task, terms: readonly string[]): string | null {
   if (!note) return null;

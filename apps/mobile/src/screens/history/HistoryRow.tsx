@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { type AccessibilityActionEvent, View } from "react-native";
+import { type AccessibilityActionEvent, Keyboard, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
@@ -38,15 +38,21 @@ export const HistoryRow = memo(function HistoryRow({
   const { id, title } = entry.task;
   const { time, repeat, share } = useEntryLabels(entry);
 
+  function runCommand(command: (taskId: string) => void): void {
+    // The keyboard would cover the Undo bar.
+    Keyboard.dismiss();
+    command(id);
+  }
+
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === "restore") restoreTask(id);
-    if (nativeEvent.actionName === "delete") deleteTask(id);
+    if (nativeEvent.actionName === "restore") runCommand(restoreTask);
+    if (nativeEvent.actionName === "delete") runCommand(deleteTask);
   }
 
   return (
     <SwipeRow
       group={swipeGroup}
-      leftSwipe={createDeleteSwipe(() => deleteTask(id))}
+      leftSwipe={createDeleteSwipe(() => runCommand(deleteTask))}
       testID="history-row"
     >
       <View style={styles.row}>
@@ -65,7 +71,8 @@ export const HistoryRow = memo(function HistoryRow({
               {repeat && (
                 <>
                   {" · "}
-                  <Icon color="textSecondary" name="repeat-outline" size={13} /> {repeat}
+                  <Icon color="textSecondary" name="repeat-outline" size={13} />
+                  &nbsp;{repeat}
                 </>
               )}
               {share && ` · ${share}`}
@@ -75,7 +82,7 @@ export const HistoryRow = memo(function HistoryRow({
         </Pressable>
         <Pressable
           aria-label={`Restore ${title}`}
-          onPress={() => restoreTask(id)}
+          onPress={() => runCommand(restoreTask)}
           style={styles.restoreButton}
         >
           {isLargeText ? (

@@ -1,36 +1,41 @@
 import { useScrollToTop } from "expo-router";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import {
-  FlatList,
+  type FlatList,
   Keyboard,
   type ListRenderItemInfo,
   StyleSheet,
   useWindowDimensions,
 } from "react-native";
+import Animated from "react-native-reanimated";
 
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
 import { useSwipeGroup } from "@/components/SwipeRow";
 import { getDayStartingAt, type HistoryEntry } from "@/lib/history/entries";
-import { getNoteExcerpt, searchEntries } from "@/lib/history/search";
-import { sizes, spacing } from "@/theme";
+import { createIncrementalSearch, getNoteExcerpt } from "@/lib/history/search";
+import { sizes, spacing, transitions } from "@/theme";
 
 import { ArchivedTaskDialog } from "./ArchivedTaskDialog";
 import { DayHeading } from "./DayHeading";
 import { HistoryRow } from "./HistoryRow";
 import { createSearchState } from "./search-state";
 
+/** The height of the title, the search field and one day heading. */
+const MIN_FIRST_ROW_OFFSET = 150;
 const UNDO_BAR_CLEARANCE = 88;
 
 export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[] }): ReactElement {
   const listRef = useRef<FlatList<HistoryEntry>>(null);
   useScrollToTop(listRef);
   const swipeGroup = useSwipeGroup();
-  const screenRowCount = Math.floor(useWindowDimensions().height / sizes.listRowHeight);
+  const windowHeight = useWindowDimensions().height;
+  const screenRowCount = Math.ceil((windowHeight - MIN_FIRST_ROW_OFFSET) / sizes.listRowHeight);
   const [{ query, terms, getRowKey }, setSearchState] = useState(() => createSearchState(""));
   const [isTyping, setIsTyping] = useState(false);
   const [openedEntry, setOpenedEntry] = useState<HistoryEntry | null>(null);
-  const matches = useMemo(() => searchEntries(entries, terms), [entries, terms]);
+  const findMatches = useMemo(() => createIncrementalSearch(entries), [entries]);
+  const matches = findMatches(terms);
 
   function startTyping(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -72,11 +77,12 @@ export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[
         style={styles.searchField}
         value={query}
       />
-      <FlatList
+      <Animated.FlatList
         contentContainerStyle={styles.content}
         // Until the user scrolls, a keystroke renders no rows below the screen.
         data={isTyping ? matches.slice(0, screenRowCount) : matches}
         initialNumToRender={screenRowCount}
+        itemLayoutAnimation={isTyping ? undefined : transitions.layout}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getRowKey}
         ListEmptyComponent={NoMatches}
