@@ -4,7 +4,10 @@ import { openTab } from "../support/tabs";
 import { startTouch } from "../support/touch";
 
 /** Defined by the preview's entry point. */
-declare const offhandRuntime: { tasks: { loadArchive: () => Promise<void> } };
+declare const offhandRuntime: {
+  tasks: { loadArchive: () => Promise<void> };
+  statistics: { store: { setState: (state: object) => void } };
+};
 
 const LONG_TITLE =
   "Write to the housing association about the leaking skylight above the stairs and ask for a date";
@@ -45,6 +48,9 @@ test("Statistics with completions, and the List's tip", async ({ page }) => {
   await page.getByRole("button", { name: /December 29/ }).tap();
   await page.getByTestId("tip-card").scrollIntoViewIfNeeded();
   await captureState(page, "statistics-30-days-selected-bar");
+  await page.evaluate(() => offhandRuntime.statistics.store.setState({ hasRebuildFailed: true }));
+  await page.getByRole("alert").scrollIntoViewIfNeeded();
+  await captureState(page, "statistics-rebuild-failed");
 
   await openTab(page, "List");
   await captureState(page, "tip-with-overdue");
@@ -75,6 +81,9 @@ test("History with tasks", async ({ page }) => {
   await touch.moveBy({ dx: -0.45 * (await row.evaluate((element) => element.clientWidth)) });
   await captureState(page, "history-swipe");
   await touch.cancel();
+  await page.getByRole("button", { name: "Restore Morning stretch" }).first().tap();
+  await captureState(page, "history-restored");
+  await page.clock.fastForward(5000);
 
   await page.getByRole("searchbox").fill("tickets");
   await captureState(page, "history-search");

@@ -1,8 +1,9 @@
-import { useFocusEffect } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { TabScreen } from "@/components/TabScreen";
 import { getStreaks, hasCompletions } from "@/lib/statistics/metrics";
@@ -41,7 +42,9 @@ export function StatisticsScreen(): ReactElement {
           icon="stats-chart"
           message="Swipe a task all the way right, and your first streak begins."
           title="Complete a task to see stats"
-        />
+        >
+          <Button label="Go to your list" onPress={() => router.navigate("/")} variant="text" />
+        </EmptyState>
       )}
       <TipCard tip={tip} />
     </TabScreen>
