@@ -2,8 +2,8 @@ import { getRetryDelayMs } from "../backoff";
 import { MINUTE_MS } from "../dates/local-date";
 import { SyncStoreError } from "./sync-store";
 
-export const EDIT_DELAY_MS = 2000;
-export const POLL_INTERVAL_MS = MINUTE_MS;
+const EDIT_DELAY_MS = 2000;
+const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** Decides when cycles run: one at a time, periodically, and with backoff after a failure. */
 export type Scheduler = {
@@ -21,7 +21,7 @@ export type Scheduler = {
 
 export function createScheduler(runCycle: () => Promise<void>): Scheduler {
   let isEnabled = false;
-  let isThrottled = false;
+  let throttledUntilMs = 0;
   let isCycleQueued = false;
   let failureCount = 0;
   let lastCycle = Promise.resolve();
@@ -36,7 +36,7 @@ export function createScheduler(runCycle: () => Promise<void>): Scheduler {
 
   async function runQueuedCycle(): Promise<void> {
     isCycleQueued = false;
-    if (!isEnabled || isThrottled) return;
+    if (!isEnabled || Date.now() < throttledUntilMs) return;
     clearTimers();
     try {
       await runCycle();
@@ -51,10 +51,11 @@ export function createScheduler(runCycle: () => Promise<void>): Scheduler {
 
   function scheduleNextCycle(delayMs: number, retryAfterMs: number): void {
     if (!isEnabled) return;
-    isThrottled = retryAfterMs > 0;
+    if (retryAfterMs > 0) throttledUntilMs = Date.now() + retryAfterMs;
     nextCycleTimer = setTimeout(
       () => {
-        isThrottled = false;
+        // The delay has elapsed even if the clock was set back meanwhile.
+        throttledUntilMs = 0;
         void requestCycle();
       },
       Math.max(delayMs, retryAfterMs),
@@ -64,7 +65,7 @@ export function createScheduler(runCycle: () => Promise<void>): Scheduler {
   function clearTimers(): void {
     clearTimeout(nextCycleTimer);
     clearTimeout(editTimer);
-    isThrottled = false;
+    throttledUntilMs = 0;
   }
 
   return {

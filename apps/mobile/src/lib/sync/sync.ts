@@ -14,7 +14,7 @@ import { trackCommit } from "./track-commit";
 import { AccountChangedError } from "./zone";
 
 // iOS gives a background task about 30 s.
-export const FLUSH_TIMEOUT_MS = 10_000;
+const FLUSH_TIMEOUT_MS = 10_000;
 
 export type Sync = Feature & {
   status: StoreApi<SyncStatus>;

@@ -70,14 +70,15 @@ test("the row says when iCloud storage is full", async () => {
 });
 
 test.each([
-  ['{"version":2}', /Update Offhand to sync 1 item/],
-  ["{", /Skipped 1 item/],
+  ['{"version":2}', /newer version/],
+  ["{", /can’t read/],
 ])("the row reports the skipped payload %s", async (payload, message) => {
   const { account, runSync } = await renderSynced();
 
   writeRemoteRecord(account, "task", payload);
   await runSync();
 
+  expect(screen.getByText("1 item not synced")).toBeOnTheScreen();
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 

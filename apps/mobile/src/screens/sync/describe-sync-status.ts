@@ -44,14 +44,16 @@ const PHASE_DESCRIPTIONS: Record<SyncPhase, StatusDescription> = {
 
 export function describeSyncStatus({ phase, skippedRecords }: SyncStatus): StatusDescription {
   const description = PHASE_DESCRIPTIONS[phase];
-  return { ...description, hint: description.hint ?? describeSkippedRecords(skippedRecords) };
-}
+  const skippedCount = skippedRecords.length;
+  // A phase with a hint is a problem that affects every record, so it comes first.
+  if (description.hint || skippedCount === 0) return description;
 
-function describeSkippedRecords(skippedRecords: SyncStatus["skippedRecords"]): string | undefined {
-  const count = skippedRecords.length;
-  if (count === 0) return undefined;
-  const items = count === 1 ? "1 item" : `${count.toLocaleString()} items`;
-  return skippedRecords.some((record) => record.reason === "newer-format")
-    ? `Update Offhand to sync ${items} from a newer version.`
-    : `Skipped ${items} in iCloud that Offhand can’t read. Everything else syncs.`;
+  return {
+    label: `${skippedCount.toLocaleString()} ${skippedCount === 1 ? "item" : "items"} not synced`,
+    icon: "cloud-outline",
+    color: "defer",
+    hint: skippedRecords.some((record) => record.reason === "newer-format")
+      ? "Another device has a newer version of Offhand. Update this one to sync everything."
+      : "Offhand can’t read some of its data in iCloud. Everything else syncs as usual.",
+  };
 }
