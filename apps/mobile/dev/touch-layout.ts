@@ -35,3 +35,16 @@ export function reportMovedElements(): void {
     { capture: true },
   );
 }
+
+/**
+ * In a browser, Reanimated measures a row and inserts a keyframes rule for it, row after row. Each
+ * insertion makes the next measurement recompute every style, so the rules wait for a microtask.
+ */
+export function batchKeyframeRules(): void {
+  const { insertRule } = CSSStyleSheet.prototype;
+  CSSStyleSheet.prototype.insertRule = function (rule, index = 0) {
+    if (!rule.startsWith("@keyframes REA")) return insertRule.call(this, rule, index);
+    queueMicrotask(() => insertRule.call(this, rule, index));
+    return index;
+  };
+}

@@ -1,5 +1,5 @@
 // Makes the browser deliver input to the task list as iOS and Android do.
-import { reportMovedElements } from "./touch-layout";
+import { batchKeyframeRules, reportMovedElements } from "./touch-layout";
 
 const LIST_SELECTOR = '[data-testid="task-list"]';
 const PRESS_SLOP_PX = 10;
@@ -80,4 +80,5 @@ export function enableTouchScrolling(): void {
   cancelPressesOnPan();
   matchNativeFocus();
   reportMovedElements();
+  batchKeyframeRules();
 }

@@ -41,12 +41,37 @@ export function isTaskItem(item: ListItem | undefined): item is Task {
   return item !== undefined && !("kind" in item);
 }
 
+/** Binary search for the first task whose section's index is at least `sectionIndex`. */
+function findSectionStart(orderedTasks: readonly Task[], sectionIndex: number): number {
+  let low = 0;
+  let high = orderedTasks.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const section = getSection(orderedTasks[middle] as Task);
+    if (TASK_SECTIONS.indexOf(section) < sectionIndex) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function sliceSection(orderedTasks: readonly Task[], section: TaskSection): Task[] {
+  const sectionIndex = TASK_SECTIONS.indexOf(section);
+  return orderedTasks.slice(
+    findSectionStart(orderedTasks, sectionIndex),
+    findSectionStart(orderedTasks, sectionIndex + 1),
+  );
+}
+
 /** Cached for each `orderedTasks` array, because every mounted row reads the result. */
 export function groupBySection(orderedTasks: readonly Task[]): SectionTasks {
   let sections = sectionCache.get(orderedTasks);
   if (!sections) {
-    sections = { collected: [], processed: [], delegated: [], done: [] };
-    for (const task of orderedTasks) sections[getSection(task)].push(task);
+    sections = {
+      collected: sliceSection(orderedTasks, "collected"),
+      processed: sliceSection(orderedTasks, "processed"),
+      delegated: sliceSection(orderedTasks, "delegated"),
+      done: sliceSection(orderedTasks, "done"),
+    };
     sectionCache.set(orderedTasks, sections);
   }
   return sections;

@@ -17,6 +17,7 @@ import { isTaskItem, type ListItem } from "./list-items";
 
 type ReorderProps = Pick<
   ReorderableListProps<ListItem>,
+  | "animationDuration"
   | "cellAnimations"
   | "data"
   | "extraData"
@@ -28,6 +29,7 @@ type ReorderProps = Pick<
 
 type RefusedDrop = ReorderableListReorderEvent & { phase: "dropped" | "returning" };
 
+const DROP_DURATION_MS = 140;
 const PHASE_DURATIONS_MS = { dropped: 50, returning: 420 };
 const BOUNCE_TRANSITION = LinearTransition.duration(PHASE_DURATIONS_MS.returning).easing(
   Easing.bezier(0.3, 1.5, 0.6, 1),
@@ -79,6 +81,7 @@ export function useReorder(items: ListItem[]): ReorderProps {
   }
 
   return {
+    animationDuration: DROP_DURATION_MS,
     cellAnimations: CELL_ANIMATIONS,
     data:
       refusedDrop?.phase === "dropped"
