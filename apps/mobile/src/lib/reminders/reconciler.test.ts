@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { AppState } from "react-native";
 
 import { emitAppState } from "../../../test/app-state";
 import {
@@ -76,6 +77,17 @@ test("leaving the app applies the last edit without the delay", async () => {
 
   app.taskActions.completeTask("dentist");
   emitAppState("background");
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listPendingTimes(app)).toEqual([]);
+});
+
+test("a commit in the background is applied without the delay", async () => {
+  const app = await startTestReminders();
+
+  AppState.currentState = "background";
+  app.taskActions.completeTask("dentist");
+  AppState.currentState = "active";
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listPendingTimes(app)).toEqual([]);

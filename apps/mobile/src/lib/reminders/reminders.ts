@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { subscribeToBackground, subscribeToForeground } from "../app-state";
@@ -60,7 +61,10 @@ export async function openReminders(
 
   function scheduleReconciliation(): void {
     clearTimeout(reconcileTimer);
-    if (isRunning) reconcileTimer = setTimeout(reconcilePlan, RECONCILE_DELAY_MS);
+    if (!isRunning) return;
+    // Timers stop in the background, so a change made there cannot wait for the delay.
+    if (AppState.currentState === "background") void reconcilePlan();
+    else reconcileTimer = setTimeout(reconcilePlan, RECONCILE_DELAY_MS);
   }
 
   async function flushPendingWork(): Promise<void> {
@@ -121,7 +125,6 @@ export async function openReminders(
       subscribeToTimeZone(core.clock, scheduleReconciliation),
       permissions.store.subscribe(rescheduleAfterPermissionChange),
       subscribeToForeground(refreshFromSystem),
-      // Timers stop in the background, so the last edit cannot wait for its delay.
       subscribeToBackground(reconcilePlan),
       adapter.subscribe({
         onActionQueued: flushPendingWork,
