@@ -14,7 +14,8 @@ import {
   VALID_CODE,
   type FakeSharingServer,
 } from "./fake-sharing-server";
-import { createTestRuntime, relaunchTestRuntime } from "./test-runtime";
+import { createFakeStorage, type FakeStorage } from "./fake-storage";
+import { createTestRuntime } from "./test-runtime";
 import { createTestSharingAdapters, createTestTransport } from "./test-sharing-adapters";
 
 /** Replaces a request's outcome. `forwardRequest` delivers the request to the server. */
@@ -65,8 +66,12 @@ export async function signInDevice(
   return { ...runtime, network, notifications };
 }
 
+/** The new app gets a copy of the storage, because a late response can still make the old one write. */
 export async function relaunchDevice(device: SharingDevice): Promise<SharingDevice> {
-  return { ...device, ...(await relaunchTestRuntime(device)) };
+  await device.database.flushWrites();
+  device.stop();
+  const storage = createFakeStorage((device.adapters.storage as FakeStorage).values);
+  return { ...device, ...(await createTestRuntime({ ...device.adapters, storage })) };
 }
 
 /** Lets every running device send what it has queued, then makes `devices` fetch. */

@@ -5,6 +5,7 @@ import { shareSchema } from "@/api/response-schemas";
 import type { Share } from "@/api/types";
 
 import type { AppCore } from "../core";
+import { instantSchema } from "../dates/schemas";
 import type { NotificationService } from "../reminders/notification-service";
 import { openPersistedStore } from "../storage/persisted-store";
 import { openSession, type Session } from "./account/session";
@@ -26,6 +27,8 @@ export type SharingContext = AppCore &
     queue: OutgoingQueue;
     /** The current account's shares as the server last reported them. */
     shareCache: RecordStore<Share>;
+    /** Sent shares whose task was taken back or reassigned. A deletion leaves a tombstone instead. */
+    revokedShares: RecordStore<z.infer<typeof revokedShareSchema>>;
     /** `cursor` is `null` until the first fetch after sign-in. */
     feed: StoreApi<{ cursor: string | null }>;
   };
@@ -33,6 +36,7 @@ export type SharingContext = AppCore &
 /** Binds asynchronous work to one sign-in. A result that arrives after `signal` aborts is ignored. */
 export type AccountScope = { accountId: string; signal: AbortSignal };
 
+const revokedShareSchema = z.object({ id: z.string(), revokedAt: instantSchema });
 const feedSchema = z.object({ cursor: z.string().nullable() });
 
 export async function openSharingContext(
@@ -41,11 +45,12 @@ export async function openSharingContext(
   dependencies: SharingDependencies,
 ): Promise<SharingContext> {
   const { database } = core;
-  const [session, queue, shareCache, feed] = await Promise.all([
+  const [session, queue, shareCache, revokedShares, feed] = await Promise.all([
     openSession(database, adapters),
     openOutgoingQueue(database),
     openRecordStore(database, "shares", shareSchema),
+    openRecordStore(database, "revoked-shares", revokedShareSchema),
     openPersistedStore(database, "share-feed", feedSchema, { cursor: null }),
   ]);
-  return { ...core, ...dependencies, adapters, session, queue, shareCache, feed };
+  return { ...core, ...dependencies, adapters, session, queue, shareCache, revokedShares, feed };
 }

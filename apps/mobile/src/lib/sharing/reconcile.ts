@@ -58,7 +58,7 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
   reconcileTasks(context, sharedTasks);
 }
 
-export function queueTaskWrites(
+function queueTaskWrites(
   { queue }: SharingContext,
   task: SharedTask,
   editedFields?: readonly ContentField[],
@@ -67,9 +67,12 @@ export function queueTaskWrites(
 }
 
 /** Closes the share of a task that was deleted, taken back or given to someone else. */
-function queueDetachment({ queue }: SharingContext, before: SharedTask, after: Task | null): void {
+function queueDetachment(context: SharingContext, before: SharedTask, after: Task | null): void {
+  const { queue, revokedShares } = context;
   const { share, completionCount } = before;
   if (share.role === "sender") {
+    // A done share cannot be cancelled now, but must be if its recipient reopens it.
+    if (after) revokedShares.putRecords([{ id: share.id, revokedAt: new Date().toISOString() }]);
     queue.setWrites(share, planCancellation(share.status));
     return;
   }

@@ -165,6 +165,18 @@ test("taking back a dated task cancels its share and schedules it", async () => 
   expect(sender.tasks.getTask(sentTaskId)).toMatchObject({ state: "scheduled", share: null });
 });
 
+test("a share reopened after its task was taken back is cancelled", async () => {
+  const { server, sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
+  recipient.taskActions.completeTask(receivedTaskId);
+  await deliverUpdates(sender);
+  sender.sharing.revokeDelegation(sentTaskId);
+
+  recipient.taskActions.restoreTask(receivedTaskId);
+  await deliverUpdates(sender);
+
+  expect(getOnlyShare(server).status).toBe("cancelled");
+});
+
 test("reassigning cancels the first share and creates a second", async () => {
   const { server, sender, sentTaskId } = await setUpPendingShare();
 
@@ -194,6 +206,17 @@ test("restoring a task whose completion cancelled its share gives Collected", as
   sender.taskActions.restoreTask(sentTaskId);
 
   expect(sender.tasks.getTask(sentTaskId)).toMatchObject({ state: "collected", share: null });
+});
+
+test("restoring a task that was completed before it was sent gives Collected", async () => {
+  const { sender } = await setUpParticipants();
+  const taskId = delegateNewTask(sender, MAYA);
+  sender.taskActions.completeTask(taskId);
+  await deliverUpdates();
+
+  sender.taskActions.restoreTask(taskId);
+
+  expect(sender.tasks.getTask(taskId)).toMatchObject({ state: "collected", share: null });
 });
 
 test("completing a repeating task cancels this occurrence and keeps the next one local", async () => {

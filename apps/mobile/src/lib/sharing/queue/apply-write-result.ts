@@ -26,7 +26,7 @@ export function applyWriteResult(
   } else if (result.type === "unmatched") {
     saveMissingMatch(context, ref);
   } else {
-    saveRefusal(context, ref, result.error);
+    saveRefusal(context, ref, write, result.error);
   }
   context.queue.settleWrite(ref, write);
   // The later writes of a share that was not created have nothing to change.
@@ -55,7 +55,12 @@ function saveMissingMatch({ tasks }: SharingContext, ref: ShareRef): void {
   tasks.commitEdit({ tasks: [markUnsent(task, "unmatched")], people }, "share");
 }
 
-function saveRefusal({ tasks, shareCache }: SharingContext, ref: ShareRef, error: ApiError): void {
+function saveRefusal(
+  { tasks, shareCache }: SharingContext,
+  ref: ShareRef,
+  write: ShareWrite,
+  error: ApiError,
+): void {
   // The reminder was delivered: by an attempt whose response was lost, or by another device.
   if (hasErrorCode(error, "remind_too_soon")) return;
   if (hasErrorCode(error, "not_found")) shareCache.deleteRecords(({ id }) => id === ref.id);
@@ -63,7 +68,7 @@ function saveRefusal({ tasks, shareCache }: SharingContext, ref: ShareRef, error
   const task = findSharedTask(tasks, ref);
   if (!task) return;
   const refusedTask =
-    task.share.status === "queued"
+    write.type === "create"
       ? markUnsent(task, "failed", error.message)
       : { ...task, share: { ...task.share, error: error.message } };
   tasks.commitEdit({ tasks: [refusedTask] }, "share");

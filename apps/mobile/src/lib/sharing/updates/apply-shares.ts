@@ -1,5 +1,6 @@
 import type { Share } from "@/api/types";
 
+import { toLocalDate } from "../../dates/local-date";
 import { isShareOpen } from "../../tasks/share-state";
 import type { SharingContext } from "../context";
 import { createReceivedTask, getReceivedTaskId } from "../merge-share";
@@ -39,22 +40,21 @@ export function applyShares(
 }
 
 function presentNotifications(context: SharingContext, accountId: string, shares: Share[]): void {
+  // The clock store does not tick while the app is suspended.
+  const today = toLocalDate(new Date());
   for (const share of shares) {
     const previous = context.shareCache.getRecord(share.id);
-    const notification = getChangeNotification(
-      previous,
-      share,
-      accountId,
-      context.clock.getState().today,
-    );
+    const notification = getChangeNotification(previous, share, accountId, today);
     if (notification) void context.notifications.presentNotification(notification);
   }
 }
 
-/** Without a tombstone the share was sent from another device, and stays open. */
-function reconcileUntrackedSentShare({ tasks, queue }: SharingContext, share: Share): void {
+/** A share that was neither revoked nor deleted was sent from another device, and stays open. */
+function reconcileUntrackedSentShare(context: SharingContext, share: Share): void {
+  const { tasks, queue, revokedShares } = context;
   const tombstones = [...tasks.store.getState().tombstones.values()];
-  if (!tombstones.some(({ remoteShareId }) => remoteShareId === share.id)) return;
+  const wasDeleted = tombstones.some(({ remoteShareId }) => remoteShareId === share.id);
+  if (!wasDeleted && !revokedShares.getRecord(share.id)) return;
   queue.setWrites({ id: share.id, accountId: share.fromUserId }, planCancellation(share.status));
 }
 

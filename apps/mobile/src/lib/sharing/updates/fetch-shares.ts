@@ -28,7 +28,8 @@ export async function fetchShares(
   if (cursor !== previousCursor) context.feed.setState({ cursor });
 }
 
-export function purgeClosedShares({ shareCache }: SharingContext): void {
+export function purgeClosedShares({ shareCache, revokedShares }: SharingContext): void {
+  revokedShares.deleteRecords(({ revokedAt }) => isPastLifetime(revokedAt));
   shareCache.deleteRecords(
     (share) => !isShareOpen(share.status) && isPastLifetime(share.updatedAt),
   );
