@@ -16,6 +16,9 @@ const TASK = {
   reminderOn: true,
 };
 
+// Sheets then fade instead of sliding, so a tap cannot land on a neighboring option.
+test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: "reduce" }));
+
 async function openWithReminder(page: Page, path = "/") {
   await openApp(page, { path, seed: { tasks: [TASK] } });
   await expect.poll(async () => (await readNotificationState(page)).pending).toHaveLength(13);
