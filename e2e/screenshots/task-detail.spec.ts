@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { openApp, test } from "../support/fixtures";
+import { ListPage } from "../support/list-page";
 import { captureState } from "../support/screenshot";
 
 async function openTaskDetail(
@@ -64,6 +65,36 @@ test("a delegated task", async ({ page }) => {
     dueAt: "2027-01-09T00:00",
   });
   await captureState(page, "task-detail-delegated");
+});
+
+test("a received task", async ({ page }) => {
+  await openTaskDetail(page, {
+    title: "Pick up the keys",
+    dueAt: "2027-01-09T00:00",
+    reminderOn: true,
+    remoteShareId: "share",
+    share: {
+      id: "share",
+      accountId: "account",
+      role: "recipient",
+      personName: "Maya Klein",
+      identifiers: [],
+      status: "accepted",
+      revision: 2,
+      content: null,
+      localDueAt: null,
+      error: null,
+    },
+  });
+  await captureState(page, "task-detail-received");
+});
+
+test("a task opened from the List, which on a tablet fills the pane", async ({ page }) => {
+  await openApp(page, { scenario: "demo" });
+  await captureState(page, "task-detail-nothing-selected");
+
+  await new ListPage(page).openDetail("Plan the Lisbon trip");
+  await captureState(page, "task-detail-selected");
 });
 
 test("a done task", async ({ page }) => {

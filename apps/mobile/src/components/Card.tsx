@@ -25,6 +25,6 @@ export function Card({
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radii.card, overflow: "hidden" },
   raised: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
-  inset: { backgroundColor: colors.background },
+  inset: { backgroundColor: colors.surfaceInset },
   padded: { padding: spacing.lg },
 }));

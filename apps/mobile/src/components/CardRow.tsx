@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type ColorName, sizes, spacing, useIsLargeText } from "@/theme";
+import { type ColorName, sizes, spacing } from "@/theme";
 
 import { CARD_LABEL_INSET, CardSeparator } from "./CardSeparator";
 import { Icon, type IconName } from "./Icon";
@@ -39,13 +39,12 @@ export function CardRow({
   onPress,
   children,
 }: CardRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const labelInset = icon || leading ? CARD_LABEL_INSET : spacing.lg;
   const contentStyle = [styles.content, trailing ? styles.contentBeforeTrailing : null];
   const content = (
     <>
       {icon ? <Icon color={actionColor} name={icon} /> : leading}
-      <View style={[styles.texts, !isLargeText && styles.textsInline]}>
+      <View style={styles.texts}>
         <View style={styles.labels}>
           <Text color={actionColor} weight={actionColor && "medium"}>
             {label}
@@ -57,12 +56,7 @@ export function CardRow({
           ) : null}
         </View>
         {value ? (
-          <Text
-            color={valueColor}
-            numberOfLines={2}
-            style={!isLargeText && styles.valueInline}
-            variant="callout"
-          >
+          <Text color={valueColor} numberOfLines={2} style={styles.value} variant="callout">
             {value}
           </Text>
         ) : null}
@@ -112,10 +106,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   contentBeforeTrailing: { paddingEnd: spacing.sm },
-  texts: { flex: 1 },
-  textsInline: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  // A value that does not fit beside the label moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
   labels: { flexGrow: 1, flexShrink: 1 },
-  valueInline: { maxWidth: "62%", textAlign: "right" },
+  value: { flexShrink: 1 },
   chevron: { marginStart: -6, marginEnd: -2 },
   trailing: { paddingEnd: 14 },
   below: { paddingEnd: 14, paddingBottom: 14 },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
-import { createThemedStyles, MAX_COMPACT_FONT_SCALE, shadows, sizes, spacing } from "@/theme";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, shadows, sizes } from "@/theme";
 
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
@@ -62,7 +62,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: "row", paddingHorizontal: 2 },
+  group: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: 2 },
   // The visible track is shorter than the 44 pt touch targets on it.
   track: {
     position: "absolute",
@@ -73,12 +73,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 10,
     backgroundColor: colors.fill,
   },
-  touchTarget: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, paddingVertical: 7 },
+  touchTarget: { flexGrow: 1, minWidth: sizes.touchTarget, paddingVertical: 7 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
     minHeight: 30,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: 8,
   },
   selectedSegment: { backgroundColor: colors.selectedSegment, boxShadow: shadows.control },

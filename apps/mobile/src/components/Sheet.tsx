@@ -67,7 +67,11 @@ export function Sheet({
       style={styles.fill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isTablet ? 0 : -insets.bottom}
+        style={styles.fill}
+      >
         <View
           style={[
             isTablet ? styles.dialogArea : styles.sheetArea,

@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -33,6 +34,8 @@ export function TextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
+      // iOS tints the cursor with this color; Android paints it opaquely behind selected text.
+      selectionColor={Platform.OS === "ios" ? colors.primary : colors.primaryMuted}
       selectionHandleColor={colors.primary}
       style={[
         font,

@@ -1,7 +1,7 @@
 import { type ColorName, type Colors, darkColors, lightColors, tones } from "./colors";
 
 const MIN_TEXT_CONTRAST = 4.5;
-const SURFACES: ColorName[] = ["background", "surface", "surfaceRaised"];
+const SURFACES: ColorName[] = ["background", "surface", "surfaceRaised", "surfaceInset"];
 const TEXT_COLORS: ColorName[] = [
   "textPrimary",
   "textSecondary",

@@ -144,5 +144,5 @@ test.each([
 
 test("the sheet of an unknown task says that it is gone", async () => {
   await renderSheet(PRESETS, { id: "other-task" });
-  expect(screen.getByText("This task is no longer here")).toBeOnTheScreen();
+  expect(screen.getByText("This task is gone")).toBeOnTheScreen();
 });

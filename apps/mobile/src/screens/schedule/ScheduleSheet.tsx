@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect, useState } from "react";
+import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
@@ -65,6 +65,16 @@ function TaskScheduleSheet({
   const [formOffset, setFormOffset] = useState(0);
   const draft = editedDraft ?? createScheduleDraft(task, today);
   const canClearDate = task.dueAt !== null || task.state === "someday";
+
+  // Android's back gesture would otherwise close the whole sheet and discard the form.
+  useEffect(() => {
+    if (Platform.OS !== "android" || step !== "repeat") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStep("form");
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
 
   function editDraft(fields: Partial<ScheduleDraft>): void {
     setEditedDraft({ ...draft, ...fields });

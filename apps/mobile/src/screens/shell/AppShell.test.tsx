@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 
 import { emitAppState } from "../../../test/app-state";
 import { renderApp } from "../../../test/render-app";
+import { goToList } from "./navigation";
 
 beforeEach(() => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
@@ -78,6 +80,16 @@ test("an unknown link offers the way to the List", async () => {
   const { getUrl } = await renderApp({ url: "/no-such-screen" });
   await pressButton("Go to my list");
   expect(getUrl()).toBe("/");
+});
+
+test.each([
+  ["another tab", ["/settings"]],
+  ["a screen above another tab", ["/settings", "/about"]],
+] as const)("goToList shows the List from %s", async (_description, paths) => {
+  await renderApp();
+  for (const path of paths) await act(async () => router.navigate(path));
+  await act(async () => goToList());
+  expect(screen.getByRole("tab", { name: "List" })).toBeSelected();
 });
 
 test("Back from a linked task shows the List", async () => {

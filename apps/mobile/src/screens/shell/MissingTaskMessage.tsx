@@ -7,7 +7,7 @@ export function MissingTaskMessage(): ReactElement {
     <EmptyState
       icon="file-tray-outline"
       message="It was deleted or moved to History, perhaps on another device."
-      title="This task is no longer here"
+      title="This task is gone"
     />
   );
 }

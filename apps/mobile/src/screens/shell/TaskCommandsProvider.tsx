@@ -9,9 +9,12 @@ import { quoteTitle } from "./describe-undo-offer";
 import { type CompletionRequest, createTaskCommands } from "./task-commands";
 import { TaskCommandsContext } from "./use-task-commands";
 
-function describeOpenSubtasks(task: Task): string {
+function describeOpenSubtasks(task: Task): { title: string; message: string } {
   const openCount = countOpenSubtasks(task);
-  return openCount === 1 ? "1 subtask is still open" : `${openCount} subtasks are still open`;
+  return {
+    title: openCount === 1 ? "1 subtask is still open" : `${openCount} subtasks are still open`,
+    message: `Finish ${quoteTitle(task.title)} without ${openCount === 1 ? "it" : "them"}?`,
+  };
 }
 
 export function TaskCommandsProvider({ children }: { children: ReactNode }): ReactElement {
@@ -30,9 +33,8 @@ export function TaskCommandsProvider({ children }: { children: ReactNode }): Rea
       {request && (
         <ConfirmationDialog
           actions={[{ label: "Mark done anyway", onPress: confirmCompletion }]}
-          message={`Is ${quoteTitle(request.task.title)} finished all the same?`}
           onCancel={() => setRequest(null)}
-          title={describeOpenSubtasks(request.task)}
+          {...describeOpenSubtasks(request.task)}
         />
       )}
     </TaskCommandsContext>

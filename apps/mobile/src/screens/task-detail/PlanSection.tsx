@@ -15,6 +15,7 @@ import {
   getTimePart,
   toLocalDateTime,
 } from "@/lib/dates/local-date";
+import { hasReminder as hasLocalReminder } from "@/lib/reminders/occurrences";
 import type { Task } from "@/lib/tasks/model";
 import { isOverdue } from "@/lib/tasks/queries";
 import { useRuntime } from "@/runtime/runtime-context";
@@ -28,12 +29,15 @@ function describeWhen(task: Task, today: LocalDate): string {
   return task.state === "someday" ? "Someday" : "No date";
 }
 
-/** The reminder's time, when it is not the task's own. */
-function describeReminderTime(
+/** Says where or when the reminder fires, unless that is here at the task's own time. */
+function describeReminder(
   task: Task,
   now: LocalDateTime,
   defaultReminderTime: LocalTime,
 ): string | undefined {
+  if (task.share && !hasLocalReminder(task)) {
+    return `Rings for ${task.share.personName}`;
+  }
   const snoozedUntil = task.snoozedUntil && toLocalDateTime(new Date(task.snoozedUntil));
   if (snoozedUntil && snoozedUntil > now)
     return `Snoozed until ${formatTime(getTimePart(snoozedUntil))}`;
@@ -84,7 +88,7 @@ export function PlanSection({ task }: { task: Task }): ReactElement {
         <CardRow
           icon="notifications-outline"
           label="Reminder"
-          subtitle={hasReminder ? describeReminderTime(task, now, defaultReminderTime) : undefined}
+          subtitle={hasReminder ? describeReminder(task, now, defaultReminderTime) : undefined}
           trailing={<Switch label="Reminder" onValueChange={changeReminder} value={hasReminder} />}
         />
         <TaskSoundRow task={task} />

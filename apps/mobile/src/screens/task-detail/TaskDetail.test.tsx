@@ -176,5 +176,5 @@ test("the reminder switch of an undated task opens the Schedule form", async () 
 test("a task deleted from elsewhere is reported as gone", async () => {
   const { runtime } = await renderDetail();
   act(() => void runtime.taskActions.deleteTask("task"));
-  expect(screen.getByText("This task is no longer here")).toBeOnTheScreen();
+  expect(screen.getByText("This task is gone")).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export function TaskDetail({ taskId, ...props }: TaskDetailProps): ReactElement 
     <StackScreen>
       <EmptyState
         icon="reader-outline"
-        message="Choose a task to see its note, subtasks and plan."
+        message="Choose a task to see its details."
         title="No task selected"
       />
     </StackScreen>

@@ -11,6 +11,9 @@ import { sizes, spacing } from "@/theme";
 
 import { useTextDraft } from "./use-text-draft";
 
+/** A longer title is set smaller, so that it does not fill the screen. */
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 const LONG_TITLE_MESSAGE = `A title can have up to ${MAX_TITLE_LENGTH} characters. The full text will be kept in the note.`;
 
 export function TitleCard({ task }: { task: Task }): ReactElement {
@@ -43,7 +46,7 @@ export function TitleCard({ task }: { task: Task }): ReactElement {
         style={styles.title}
         submitBehavior="blurAndSubmit"
         value={title.text}
-        variant="detailTitle"
+        variant={title.text.length > MAX_LARGE_TITLE_LENGTH ? "sheetTitle" : "detailTitle"}
       />
       {titleError ? <FieldError message={titleError} /> : null}
       {note.error ? <FieldError message={note.error} /> : null}
