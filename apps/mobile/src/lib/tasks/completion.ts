@@ -5,6 +5,7 @@ import type { RepeatRule, Task } from "./model";
 import { isOpen } from "./queries";
 import { getNextOccurrence } from "./recurrence";
 import { setDueAt } from "./scheduling";
+import { sortSubtasks } from "./subtasks";
 
 /**
  * Returns the tasks to save: the done task or, for a repeating task with an occurrence left, the
@@ -71,5 +72,5 @@ function copyTask(task: Task, copyId: string): Task {
     ...subtask,
     id: deriveId("subtask", copyId, subtask.id),
   }));
-  return { ...task, id: copyId, subtasks, repeatRule: null };
+  return { ...task, id: copyId, subtasks: sortSubtasks(subtasks), repeatRule: null };
 }
