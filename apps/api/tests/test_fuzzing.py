@@ -28,7 +28,7 @@ def call_application(environ, start_response):
     return application({**environ, "REMOTE_ADDR": "192.0.2.1"}, start_response)
 
 
-schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=schemathesis.Config(seed=2027))
 schema.app = call_application
 
 
@@ -47,7 +47,6 @@ def substitute_existing_ids(values, client):
 
 @pytest.mark.django_db(transaction=True)
 @schema.parametrize()
-@hypothesis.seed(2027)
 @hypothesis.settings(max_examples=30)
 def test_generated_request_gets_a_documented_response(case):
     # Generated examples share one database and often repeat an id.
