@@ -32,6 +32,20 @@ test("a first sign-in by phone asks for a name and survives a relaunch", async (
   await expect(page.getByRole("button", { name: "Jonas Tan, Sharing as +1 202" })).toBeVisible();
 });
 
+test("signing in from the Delegate picker returns to it", async ({ page }) => {
+  const email = createUniqueEmail();
+  const seed = { tasks: [{ id: "venue", title: "Book the venue" }] };
+  await openApp(page, { path: "/delegate?taskId=venue", seed });
+  await getButton(page, "Sign in").tap();
+
+  await requestCode(page, "E-mail address", email);
+  await submitSignInCode(page, email);
+  await page.getByRole("textbox", { name: "Your name" }).fill("Alex Rivera");
+  await getButton(page, "Done").tap();
+
+  await expect(page.getByRole("dialog", { name: "Who?" })).toBeVisible();
+});
+
 test("a wrong code is explained at the field", async ({ page }) => {
   await openApp(page, { path: "/sign-in" });
   await requestCode(page, "E-mail address", createUniqueEmail());

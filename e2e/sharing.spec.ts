@@ -71,6 +71,17 @@ test("a task taken back leaves the recipient's Inbox", async ({ alex, maya }) =>
   await expect(alex.list.getTitles("collected")).toHaveText([TITLE]);
 });
 
+test("a date and a person can be set in one visit", async ({ alex, maya }) => {
+  await alex.list.chooseSwipeAction(TITLE, "Delegate");
+  await getButton(alex.page, "When, No date").tap();
+  await alex.page.getByRole("button", { name: "+1 day" }).tap();
+
+  await alex.page.getByRole("searchbox").fill(maya.email);
+  await getButton(alex.page, maya.email).tap();
+
+  await expect(maya.page.getByTestId("inbox-row")).toContainText("Alex · Tomorrow");
+});
+
 test("the sender's edit reaches the accepted task", async ({ alex, maya }) => {
   await delegateTask(alex, TITLE, maya);
   await answerNotification(maya, "Accept");

@@ -7,6 +7,7 @@ import { mergeShare } from "./merge-share";
 import { planCancellation, planRecipientWrites, planWrites } from "./queue/plan-writes";
 import { listUnconfirmedStatuses } from "./queue/share-write";
 import {
+  CONTENT_FIELDS,
   convertToCurrentZone,
   diffContent,
   toShareContent,
@@ -20,7 +21,14 @@ export function reconcileTasks(context: SharingContext, sharedTasks: readonly Sh
   const mergedTasks = sharedTasks.flatMap((task) => mergeCachedShare(context, task));
   const changedTasks = mergedTasks.filter((task) => task !== tasks.getTask(task.id));
   tasks.commitEdit({ tasks: changedTasks.map((task) => assignSortIndex(tasks, task)) }, "share");
-  for (const task of mergedTasks.filter(isShared)) queueTaskWrites(context, task);
+
+  // A done share accepts no edits, so all fields are compared if it has just been reopened.
+  const doneTaskIds = new Set(
+    sharedTasks.filter(({ share }) => share.status === "done").map(({ id }) => id),
+  );
+  for (const task of mergedTasks.filter(isShared)) {
+    queueTaskWrites(context, task, doneTaskIds.has(task.id) ? CONTENT_FIELDS : []);
+  }
 }
 
 /** Runs at launch and on foreground, where the time zone may also have changed. */
@@ -61,7 +69,7 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
 function queueTaskWrites(
   { queue }: SharingContext,
   task: SharedTask,
-  editedFields?: readonly ContentField[],
+  editedFields: readonly ContentField[],
 ): void {
   queue.setWrites(task.share, planWrites(task, queue.getEntry(task.share), editedFields));
 }

@@ -104,6 +104,18 @@ test("an edit sends only the edited field", async () => {
   expect(listRequestBodies(server, "PATCH /shares/:id")).toEqual([{ title: "Book the hall" }]);
 });
 
+test("an edit to a done share is sent when the recipient reopens it", async () => {
+  const { server, sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
+  recipient.taskActions.completeTask(receivedTaskId);
+  await deliverUpdates(sender);
+  sender.taskActions.renameTask(sentTaskId, "Book the hall");
+
+  recipient.taskActions.restoreTask(receivedTaskId);
+  await deliverUpdates(sender);
+
+  expect(getOnlyShare(server).title).toBe("Book the hall");
+});
+
 test("a declined task returns to the top of Collected", async () => {
   const { sender, recipient, shareId, sentTaskId } = await setUpPendingShare();
   sender.taskActions.addTasks(["Buy stamps"]);

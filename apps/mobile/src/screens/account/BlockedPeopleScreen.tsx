@@ -1,21 +1,22 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { EmptyState } from "@/components/EmptyState";
 import { screenStyles } from "@/components/screen-styles";
 import { StackScreen } from "@/components/StackScreen";
+import { Text } from "@/components/Text";
 import { describeRequestError } from "@/lib/sharing/account/describe-request-error";
 import { UNKNOWN_NAME } from "@/lib/sharing/people/names";
 import type { Block } from "@/lib/sharing/types";
 import { useRuntime } from "@/runtime/runtime-context";
+import { CardAvatar } from "@/screens/sharing/CardAvatar";
 import { goBack } from "@/screens/shell/navigation";
-import { useTheme } from "@/theme";
+import { spacing, useIsLargeText, useTheme } from "@/theme";
 
 import { useSession } from "./use-session";
 
@@ -68,39 +69,52 @@ function BlockList(): ReactElement {
     );
   }
   return (
-    <Card>
-      {blocks.map((block) => (
-        <BlockRow block={block} key={block.userId} />
-      ))}
-    </Card>
+    <>
+      <Text color="textSecondary" style={styles.explanation} variant="callout">
+        They can’t send you tasks or reminders.
+      </Text>
+      <Card>
+        {blocks.map((block) => (
+          <BlockRow block={block} key={block.userId} />
+        ))}
+      </Card>
+    </>
   );
 }
 
 function BlockRow({ block }: { block: Block }): ReactElement {
   const { account } = useRuntime().sharing;
+  const isLargeText = useIsLargeText();
   const queryClient = useQueryClient();
   const removal = useMutation({
     mutationFn: account.unblockUser,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: BLOCKS_QUERY_KEY }),
   });
   const name = block.displayName ?? UNKNOWN_NAME;
+  const button = (
+    <Button
+      aria-label={`Unblock ${name}`}
+      isLoading={removal.isPending}
+      label="Unblock"
+      onPress={() => removal.mutate(block.userId)}
+      size="small"
+      variant="secondary"
+    />
+  );
 
   return (
     <CardRow
       label={name}
-      leading={<Avatar name={name} />}
-      subtitle={describeRequestError(removal.error) ?? "Can’t send you tasks"}
-      subtitleColor={removal.isError ? "error" : undefined}
-      trailing={
-        <Button
-          aria-label={`Unblock ${name}`}
-          isLoading={removal.isPending}
-          label="Unblock"
-          onPress={() => removal.mutate(block.userId)}
-          size="small"
-          variant="secondary"
-        />
-      }
-    />
+      leading={<CardAvatar name={name} />}
+      subtitle={describeRequestError(removal.error) ?? undefined}
+      subtitleColor="error"
+      trailing={!isLargeText && button}
+    >
+      {isLargeText && button}
+    </CardRow>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
+});

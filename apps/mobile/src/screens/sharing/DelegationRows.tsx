@@ -8,6 +8,7 @@ import { UNKNOWN_NAME } from "@/lib/sharing/people/names";
 import type { Task } from "@/lib/tasks/model";
 import { useRuntime } from "@/runtime/runtime-context";
 import { useSession } from "@/screens/account/use-session";
+import { useIsLargeText } from "@/theme";
 
 import { CardAvatar } from "./CardAvatar";
 import { DELIVERY_CHIPS, type DeliveryStatus, getDeliveryStatus } from "./delivery-status";
@@ -25,6 +26,7 @@ const STATUS_DESCRIPTIONS: Record<DeliveryStatus, string> = {
 export function DelegationRows({ task }: { task: Task }): ReactElement {
   const { sharing, tasks } = useRuntime();
   const { user } = useSession();
+  const isLargeText = useIsLargeText();
   const person = useStore(tasks.store, (state) => state.people.get(task.delegateId ?? ""));
   const { share } = task;
   const name = person?.displayName ?? share?.personName ?? UNKNOWN_NAME;
@@ -43,7 +45,7 @@ export function DelegationRows({ task }: { task: Task }): ReactElement {
         leading={<CardAvatar name={name} />}
         subtitle={share?.error ?? description}
         subtitleColor={share?.error ? "error" : undefined}
-        trailing={status !== "unshared" && <Chip {...DELIVERY_CHIPS[status]} />}
+        trailing={status !== "unshared" && !isLargeText && <Chip {...DELIVERY_CHIPS[status]} />}
       />
       {share && canRemind && <RemindRow share={share} />}
       {isUnsent && (

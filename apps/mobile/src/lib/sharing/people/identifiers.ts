@@ -1,5 +1,7 @@
 // An identifier is a lower-case e-mail address or an E.164 phone number.
 import { getLocales } from "expo-localization";
+// Metro evaluates a named import on first use, which keeps the metadata out of the launch.
+import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min";
 
 import type { User } from "@/api/types";
 
@@ -8,21 +10,13 @@ const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 // Address books and messengers wrap copied text in invisible direction marks.
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
-/** Evaluates the library and its 80 KB of metadata on first use instead of at launch. */
-function loadPhoneLibrary(): typeof import("libphonenumber-js/min") {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` is asynchronous.
-  return require("libphonenumber-js/min");
-}
-
 export function isEmail(identifier: string): boolean {
   return identifier.includes("@");
 }
 
 /** The region of numbers without a country code: that of `accountPhone`, else the device's. */
 export function getDefaultRegion(accountPhone: string | null): string | null {
-  const accountNumber = accountPhone
-    ? loadPhoneLibrary().parsePhoneNumberFromString(accountPhone)
-    : null;
+  const accountNumber = accountPhone ? parsePhoneNumberFromString(accountPhone) : null;
   return accountNumber?.country ?? getLocales()[0].regionCode;
 }
 
@@ -32,7 +26,6 @@ export function normalizeIdentifier(text: string, region: string | null): string
   if (value.length > MAX_IDENTIFIER_LENGTH) return null;
   if (isEmail(value)) return EMAIL_PATTERN.test(value) ? value.toLowerCase() : null;
 
-  const { isSupportedCountry, parsePhoneNumberFromString } = loadPhoneLibrary();
   const defaultCountry = region && isSupportedCountry(region) ? region : undefined;
   const phoneNumber = parsePhoneNumberFromString(value, defaultCountry);
   // Parsing also succeeds for a number that cannot exist.
@@ -49,7 +42,7 @@ export function describeInvalidIdentifier(text: string): string {
 
 export function formatIdentifier(identifier: string): string {
   if (isEmail(identifier)) return identifier;
-  const phoneNumber = loadPhoneLibrary().parsePhoneNumberFromString(identifier);
+  const phoneNumber = parsePhoneNumberFromString(identifier);
   return phoneNumber?.formatInternational() ?? identifier;
 }
 

@@ -18,7 +18,7 @@ import {
 export function planWrites(
   task: SharedTask,
   entry: QueueEntry | undefined,
-  editedFields: readonly ContentField[] = [],
+  editedFields: readonly ContentField[],
 ): ShareWrite[] {
   const { share } = task;
   if (share.role === "recipient") {
