@@ -71,6 +71,19 @@ test("a repeat chosen in the form is saved with the date", async ({ page }) => {
   await expect(getButton(page, "Repeat, Monthly")).toBeVisible();
 });
 
+test("switching between this sheet and the Delegate picker leaves one sheet open", async ({
+  page,
+}) => {
+  await openApp(page, { path: PRESETS_PATH, seed });
+  await getButton(page, "Delegate, Nobody").tap();
+  await page.getByRole("button", { name: /^When,/ }).tap();
+  await page.getByRole("radio", { name: "Tuesday, January 12" }).tap();
+  await getButton(page, "Delegate, Nobody").tap();
+
+  await expect(getButton(page, "When, Tuesday")).toBeVisible();
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(1);
+});
+
 test("dragging the sheet down dismisses it", async ({ page }) => {
   await openApp(page, { path: PRESETS_PATH, seed });
   await dragBy(page, page.getByRole("heading", { name: "When?" }), { dy: 160 });

@@ -1,7 +1,14 @@
 import type { ReactElement } from "react";
 import Animated from "react-native-reanimated";
 
-import { createThemedStyles, radii, shadows, spacing, transitions } from "@/theme";
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+  transitions,
+} from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { Pressable } from "./Pressable";
@@ -23,12 +30,22 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactEl
       role="status"
       style={styles.snackbar}
     >
-      <Text color="onSnackbar" numberOfLines={3} style={styles.message} variant="callout">
+      <Text
+        color="onSnackbar"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+        variant="callout"
+      >
         {message}
       </Text>
       {action && (
         <Pressable onPress={action.onPress} style={styles.action}>
-          <Text color="snackbarAction" variant="callout" weight="semibold">
+          <Text
+            color="snackbarAction"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            variant="callout"
+            weight="semibold"
+          >
             {action.label}
           </Text>
         </Pressable>
