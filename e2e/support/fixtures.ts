@@ -30,9 +30,25 @@ type Fixtures = {
   createDevicePage: () => Promise<Page>;
 };
 
+/**
+ * Installs the fake clock but keeps real animation frames. With its timer-driven frames, a moving
+ * element can stand still for two real frames, and Playwright would tap it as if it were stable.
+ */
+async function installClock(context: BrowserContext): Promise<void> {
+  await context.addInitScript(
+    "globalThis.nativeFrames = { requestAnimationFrame, cancelAnimationFrame }",
+  );
+  await context.clock.install({ time: START_TIME });
+  await context.addInitScript(`
+    globalThis.requestAnimationFrame = (callback) =>
+      nativeFrames.requestAnimationFrame.call(globalThis, () => callback(performance.now()));
+    globalThis.cancelAnimationFrame = nativeFrames.cancelAnimationFrame;
+  `);
+}
+
 async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
   context.on("weberror", (webError) => pageErrors.push(webError.error()));
-  await context.clock.install({ time: START_TIME });
+  await installClock(context);
   await context.addInitScript((url) => Object.assign(globalThis, { offhandApiUrl: url }), API_URL);
 }
 
