@@ -1,5 +1,5 @@
 import { DAY_MS } from "@/lib/dates/local-date";
-import { SyncStoreError } from "@/lib/sync/sync-store";
+import { SyncStoreError, type SyncStore } from "@/lib/sync/sync-store";
 import { TOMBSTONE_LIFETIME_MS } from "@/lib/tasks/persistence";
 
 import { createFakeAccount, createSyncError, expireChangeTokens } from "../fake-sync-store";
@@ -48,11 +48,8 @@ export async function simulateScenario(
     }
   }
 
-  async function interruptSync({
-    deviceIndex,
-    interruption,
-    edit,
-  }: InterruptedSync): Promise<void> {
+  async function interruptSync(step: InterruptedSync, nextMethod: keyof SyncStore): Promise<void> {
+    const { deviceIndex, interruption, edit } = step;
     const { syncStore, storage } = devices[deviceIndex];
     const otherIndex = deviceIndex === 0 ? 1 : 0;
     switch (interruption) {
@@ -60,7 +57,7 @@ export async function simulateScenario(
         throw createSyncError("offline");
       case "lose-response":
         syncStore.onResponse = (method) => {
-          if (method.endsWith("Records")) throw createSyncError("offline");
+          if (isWriteMethod(method)) throw createSyncError("offline");
         };
         break;
       case "reject-records":
@@ -78,7 +75,8 @@ export async function simulateScenario(
         break;
       case "replace-zone":
         deleteZone();
-        await trySync(otherIndex);
+        // No client can detect a zone that is also refilled between its check and its write.
+        if (!isWriteMethod(nextMethod)) await trySync(otherIndex);
         break;
     }
     activateDevice(deviceIndex);
@@ -87,9 +85,9 @@ export async function simulateScenario(
   async function runInterruptedSync(step: InterruptedSync): Promise<void> {
     const { syncStore } = devices[step.deviceIndex];
     let requestCount = 0;
-    syncStore.onRequest = async () => {
+    syncStore.onRequest = async (method) => {
       requestCount += 1;
-      if (requestCount === step.requestIndex + 1) await interruptSync(step);
+      if (requestCount === step.requestIndex + 1) await interruptSync(step, method);
     };
     await trySync(step.deviceIndex);
     syncStore.onRequest = syncStore.onResponse = syncStore.shouldRejectRecord = undefined;
@@ -97,10 +95,11 @@ export async function simulateScenario(
   }
 
   /** Tombstones now expire, so whatever a device has yet to upload can no longer lose to one. */
-  function passTombstoneLifetime(): void {
+  async function passTombstoneLifetime(): Promise<void> {
     nowMs += 35 * DAY_MS;
     for (const { context, undo } of devices) {
       undo.dismissUndo();
+      await context.outbox.loadAllRecords();
       const { generationId } = context.zone.getState();
       const willUploadAll = generationId !== null && generationId !== account.zone?.generationId;
       const pendingIds = [...context.outbox.records.values()]
@@ -150,4 +149,8 @@ export async function simulateScenario(
   const newDevice = await openDevice(account);
   await syncDevices(newDevice);
   return { devices, newDevice, editLog };
+}
+
+function isWriteMethod(method: keyof SyncStore): boolean {
+  return method === "saveRecords" || method === "deleteRecords";
 }

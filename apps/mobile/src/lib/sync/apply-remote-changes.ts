@@ -1,3 +1,4 @@
+import { trackCompletionCounts } from "./done-copies";
 import { commitChanges, getLocalRecords, loadLocalRecords } from "./local-records";
 import { mergeRecords } from "./merge";
 import { deleteMetadata, isPastTombstoneLifetime, saveMetadata } from "./metadata";
@@ -42,7 +43,8 @@ export async function applyRemoteChanges(
   for (const id of result.supersededIds) outbox.deleteRecord(id);
   for (const record of result.uploads) outbox.putRecord(record);
   saveServerState(context, changes, decodedChanges);
-  commitChanges(context, localRecords, result.changes);
+  const taskChanges = commitChanges(context, localRecords, result.changes);
+  trackCompletionCounts(context, taskChanges);
 }
 
 function decodeChanges(context: SyncContext, { records, hasMore }: RemoteChanges): DecodedChanges {

@@ -1,4 +1,5 @@
 import { applyRemoteChanges, type RemoteChanges } from "./apply-remote-changes";
+import { loadReplaceableDoneCopies } from "./done-copies";
 import type { SyncContext } from "./sync-context";
 import { hasErrorCode } from "./sync-store";
 import { verifyZone } from "./zone";
@@ -23,6 +24,7 @@ async function mergeAllPages(context: SyncContext): Promise<void> {
     changes = await fetchPages(context);
     if (changes.records.size + context.unconfirmed.records.size > 0) await verifyZone(context);
     await applyRemoteChanges(context, changes);
+    await loadReplaceableDoneCopies(context);
   } while (changes.hasMore);
 }
 

@@ -1,4 +1,5 @@
 import { indexById } from "../tasks/commit";
+import type { TaskChange } from "../tasks/model";
 import { assembleRecords } from "./assemble";
 import type { MergeResult } from "./merge";
 import type { SyncContext } from "./sync-context";
@@ -47,7 +48,7 @@ export function commitChanges(
   context: SyncContext,
   localRecords: RecordMap,
   changes: MergeResult["changes"],
-): void {
+): TaskChange[] {
   const changedRecords = [...changes].flatMap(
     ([id, record]) => record ?? localRecords.get(id) ?? [],
   );
@@ -66,7 +67,7 @@ export function commitChanges(
   const deletedTaskIds = previousRecords
     .filter((record) => record.type === "task" && !tasks.has(record.id))
     .map((record) => record.id);
-  context.tasks.commitRecords(
+  return context.tasks.commitRecords(
     { tasks: [...tasks.values()], deletedTaskIds, people, tombstones },
     "sync",
   );

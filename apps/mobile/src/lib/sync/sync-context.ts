@@ -4,6 +4,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { AppCore } from "../core";
 import { instantSchema } from "../dates/schemas";
 import { openPersistedStore } from "../storage/persisted-store";
+import { loadReplaceableDoneCopies } from "./done-copies";
 import { skipReasonSchema } from "./payload";
 import { createRecordTable, type RecordTable } from "./record-table";
 import {
@@ -31,6 +32,8 @@ const recordMetadataSchema = recordIdSchema.extend({
 
 const skippedRecordSchema = recordIdSchema.extend({ reason: skipReasonSchema });
 
+const completionCountSchema = recordIdSchema.extend({ completionCount: z.int() });
+
 type ZoneState = z.infer<typeof zoneStateSchema>;
 export type RecordMetadata = z.infer<typeof recordMetadataSchema>;
 export type SkippedRecord = z.infer<typeof skippedRecordSchema>;
@@ -49,6 +52,8 @@ export type SyncContext = Pick<AppCore, "tasks" | "settings" | "undo"> & {
   remoteTombstones: RecordTable<RecordMetadata>;
   /** Children whose task has not arrived or is deleted. Always loaded. */
   orphans: RecordTable<ChildRecord>;
+  /** The highest count seen for a task that was behind it; see done-copies.ts. Always loaded. */
+  completionCounts: RecordTable<z.infer<typeof completionCountSchema>>;
   /** Server records that this app version cannot read. */
   skipped: RecordTable<SkippedRecord>;
   /** During a complete refetch, the previously synced records that it has not returned yet. */
@@ -59,9 +64,7 @@ export async function openSyncContext(
   { database, tasks, settings, undo }: AppCore,
   syncStore: SyncStore,
 ): Promise<SyncContext> {
-  const orphans = createRecordTable(database, "sync/orphans", childRecordSchema);
-  await orphans.loadAllRecords();
-  return {
+  const context: SyncContext = {
     tasks,
     settings,
     undo,
@@ -70,8 +73,13 @@ export async function openSyncContext(
     outbox: createRecordTable(database, "sync/outbox", syncRecordSchema),
     metadata: createRecordTable(database, "sync/metadata", recordMetadataSchema),
     remoteTombstones: createRecordTable(database, "sync/tombstones", recordMetadataSchema),
-    orphans,
+    orphans: createRecordTable(database, "sync/orphans", childRecordSchema),
+    completionCounts: createRecordTable(database, "sync/completions", completionCountSchema),
     skipped: createRecordTable(database, "sync/skipped", skippedRecordSchema),
     unconfirmed: createRecordTable(database, "sync/unconfirmed", recordIdSchema),
   };
+  await Promise.all([context.orphans.loadAllRecords(), context.completionCounts.loadAllRecords()]);
+  // An unreadable archive must not block the launch. History reports it.
+  await loadReplaceableDoneCopies(context).catch(() => undefined);
+  return context;
 }

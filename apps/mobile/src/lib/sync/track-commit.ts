@@ -1,6 +1,8 @@
 import { indexById, type Commit } from "../tasks/commit";
 import type { TaskChange } from "../tasks/model";
 import { attachChild } from "./assemble";
+import { trackCompletionCounts } from "./done-copies";
+import { compareVersions } from "./merge";
 import type { SyncContext } from "./sync-context";
 import { splitTask, toPersonRecord, toTombstoneRecords, type SyncRecord } from "./sync-record";
 
@@ -15,10 +17,16 @@ export function trackCommit(context: SyncContext, commit: Commit): void {
     ...toTombstoneRecords(indexById(commit.tombstones)),
   ];
   for (const record of changedRecords) {
+    const orphan = context.orphans.records.get(record.id);
+    if (orphan && compareVersions(orphan, record) > 0) continue;
     context.outbox.putRecord(record);
     context.orphans.deleteRecord(record.id);
   }
   attachOrphans(context);
+
+  // Another device's edit can bring a deleted task back at an earlier occurrence.
+  const deletions = commit.changes.filter((change) => !change.after);
+  trackCompletionCounts(context, deletions);
 }
 
 function listChangedRecords({ before, after }: TaskChange): SyncRecord[] {
@@ -29,7 +37,7 @@ function listChangedRecords({ before, after }: TaskChange): SyncRecord[] {
   );
 }
 
-/** Undo or an import can restore a task that another device has added children to. */
+/** Undo or an import can restore a task whose children another device has added or edited. */
 function attachOrphans({ tasks, orphans }: SyncContext): void {
   for (const orphan of orphans.records.values()) {
     const task = tasks.getTask(orphan.taskId);
