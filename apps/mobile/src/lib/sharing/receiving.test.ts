@@ -187,6 +187,27 @@ test("an accepted share's reminder repeats", async () => {
   ]);
 });
 
+test("a fetched edit is stamped 1 ms after the task's previous version", async () => {
+  const { sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
+  const getUpdatedAtMs = () => Date.parse(recipient.tasks.getTask(receivedTaskId)!.updatedAt);
+  const previousMs = getUpdatedAtMs();
+
+  sender.taskActions.renameTask(sentTaskId, "Book the hall");
+  await deliverUpdates(recipient);
+
+  expect(getUpdatedAtMs()).toBe(previousMs + 1);
+});
+
+test("a remote push fetches the shares", async () => {
+  const { sender, recipient } = await setUpParticipants();
+  delegateNewTask(sender, MAYA);
+  await deliverUpdates();
+
+  await recipient.reminders.handleRemotePush();
+
+  expect(listInboxTitles(recipient)).toEqual(["Book the venue"]);
+});
+
 test("a reinstalled app recreates accepted tasks without notifying", async () => {
   const { server } = await setUpAcceptedShare();
 

@@ -8,13 +8,14 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { formatUserIdentifier } from "@/lib/sharing/people/identifiers";
 import type { User } from "@/lib/sharing/types";
-import { spacing } from "@/theme";
+import { spacing, useIsLargeText } from "@/theme";
 
 import { NameForm } from "./NameForm";
 
 type ProfileCardProps = { user: User; isEditable: boolean };
 
 export function ProfileCard({ user, isEditable }: ProfileCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
 
   if (isEditing) {
@@ -27,7 +28,7 @@ export function ProfileCard({ user, isEditable }: ProfileCardProps): ReactElemen
   }
   return (
     <Card isPadded style={styles.profile}>
-      <Avatar name={user.displayName ?? ""} size={56} />
+      {!isLargeText && <Avatar name={user.displayName ?? ""} size={56} />}
       <View style={styles.texts}>
         <Text variant="sheetTitle">{user.displayName ?? "No name yet"}</Text>
         <Text color="textSecondary" selectable variant="metadata">

@@ -20,7 +20,22 @@ export function SendAsTextSheet({ task }: { task: Task }): ReactElement {
   const name = getFirstName(person?.displayName ?? UNKNOWN_NAME);
 
   return (
-    <Sheet onClose={goBack} subtitle={task.title} title="Delegated">
+    <Sheet
+      footer={
+        <>
+          {" "}
+          <Button
+            icon="share-outline"
+            label="Send as text"
+            onPress={() => sharing.shareTaskAsText(task.id)}
+          />
+          <Button label="Done" onPress={goBack} variant="neutral" />
+        </>
+      }
+      onClose={goBack}
+      subtitle={task.title}
+      title="Delegated"
+    >
       <PickerMessage
         icon="chatbubble-outline"
         message="Send the task as a message. It stays under Delegated so you can follow up."
@@ -31,12 +46,6 @@ export function SendAsTextSheet({ task }: { task: Task }): ReactElement {
           {formatTaskAsText(task, today)}
         </Text>
       </Card>
-      <Button
-        icon="share-outline"
-        label="Send as text"
-        onPress={() => sharing.shareTaskAsText(task.id)}
-      />
-      <Button label="Done" onPress={goBack} variant="neutral" />
     </Sheet>
   );
 }
