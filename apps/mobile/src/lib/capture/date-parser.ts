@@ -1,4 +1,4 @@
-import type { Chrono, Refiner } from "chrono-node/en";
+import { casual, type Chrono, type Refiner } from "chrono-node/en";
 
 const LAST_IMPLIED_AFTERNOON_HOUR = 6;
 const EARLY_HOUR_PATTERN = /morning|\b0\d:/i;
@@ -19,12 +19,10 @@ const afternoonRefiner: Refiner = {
 
 let parser: Chrono | undefined;
 
-/** Loads chrono's English locale on first use, which keeps its modules out of the launch path. */
+/** Metro evaluates a named import at its first use, so chrono's modules stay out of the launch. */
 export function getDateParser(): Chrono {
   if (!parser) {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is evaluated at launch.
-    const chrono: typeof import("chrono-node/en") = require("chrono-node/en");
-    parser = chrono.casual.clone();
+    parser = casual.clone();
     // It must run before the refiner that moves a past time to the next day.
     parser.refiners.unshift(afternoonRefiner);
   }

@@ -100,7 +100,10 @@ export function TaskList(): ReactElement {
           // Android reports no overscroll offset, so the pulls are a pan gesture on both platforms.
           bounces={false}
           overScrollMode="never"
-          contentContainerStyle={{ paddingBottom: UNDO_BAR_CLEARANCE_PT + keyboardHeight }}
+          contentContainerStyle={{
+            flexGrow: items.length === 0 ? 1 : 0,
+            paddingBottom: UNDO_BAR_CLEARANCE_PT + keyboardHeight,
+          }}
           // The initial items never unmount, so the entry field keeps its focus as a run pushes it down.
           initialNumToRender={Math.max(INITIAL_ITEM_COUNT, entryIndex + 1)}
           keyboardShouldPersistTaps="handled"

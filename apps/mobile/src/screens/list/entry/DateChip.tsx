@@ -22,22 +22,28 @@ export function DateChip({ text, onAccept }: DateChipProps): ReactElement | null
   const { dueAt, hasTime } = suggestion.schedule;
   return (
     <View style={styles.row}>
-      <Chip
-        icon={hasTime ? "alarm-outline" : "calendar-clear-outline"}
-        label={`Schedule for ${formatDueAtInSentence(dueAt, hasTime, today)}`}
-        onPress={() => onAccept(suggestion)}
-        size="large"
-        tone="schedule"
-      />
+      <View style={styles.indent} />
+      <View style={styles.chip}>
+        <Chip
+          icon={hasTime ? "alarm-outline" : "calendar-clear-outline"}
+          label={`Schedule for ${formatDueAtInSentence(dueAt, hasTime, today)}`}
+          onPress={() => onAccept(suggestion)}
+          size="large"
+          tone="schedule"
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: "row",
     marginTop: -spacing.sm,
-    paddingStart: ICON_COLUMN_WIDTH_PT,
-    paddingEnd: spacing.sm,
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  // Takes only spare width, so that a narrow card loses the indent before the label wraps.
+  indent: { flex: 1, maxWidth: ICON_COLUMN_WIDTH_PT - spacing.sm },
+  chip: { flexShrink: 1 },
 });

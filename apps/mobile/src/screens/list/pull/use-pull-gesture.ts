@@ -1,3 +1,4 @@
+import { useLayoutEffect } from "react";
 import type { FlatList } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
@@ -7,6 +8,7 @@ import {
   type SharedValue,
   useAnimatedScrollHandler,
   useSharedValue,
+  withDelay,
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,7 +16,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { playThresholdHaptic } from "@/lib/haptics";
 import { timings } from "@/theme";
 
-import { useListContext } from "../list-context";
+import { useListContext, useListState } from "../list-context";
 import type { ListItem } from "../list-items";
 import {
   getListTranslation,
@@ -27,6 +29,8 @@ import {
 
 /** Equal to a row swipe's, so that the axis on which the finger first travels this far wins. */
 const ACTIVATION_DISTANCE_PT = 10;
+/** How long a released pull waits for its result to render before the gap closes anyway. */
+const RENDER_TIMEOUT_MS = 250;
 
 type PullOptions = {
   listRef: AnimatedRef<FlatList<ListItem>>;
@@ -44,6 +48,18 @@ type PullGesture = {
   viewportHeight: SharedValue<number>;
 };
 
+function closeGap(
+  translation: SharedValue<number>,
+  stage: SharedValue<PullStage>,
+  delayMs: number,
+): void {
+  "worklet";
+  const animation = withTiming(0, timings.enter, (isFinished) => {
+    if (isFinished) stage.set("idle");
+  });
+  translation.set(withDelay(delayMs, animation));
+}
+
 export function usePullGesture({ listRef, canClear, onAction }: PullOptions): PullGesture {
   const { isDragging, isTouched, swipeGroup } = useListContext();
   const { closeOpenRow } = swipeGroup;
@@ -54,6 +70,12 @@ export function usePullGesture({ listRef, canClear, onAction }: PullOptions): Pu
   const distance = useSharedValue(0);
   const translation = useSharedValue(0);
   const stage = useSharedValue<PullStage>("idle");
+
+  // Closing the gap while the new entry field pushes the rows down makes the two movements one.
+  const entryId = useListState((state) => state.entry?.id);
+  useLayoutEffect(() => {
+    if (entryId) closeGap(translation, stage, 0);
+  }, [entryId, stage, translation]);
 
   const scrollHandler = useAnimatedScrollHandler(({ contentOffset }) => {
     // The scroll view also tracks the finger, and would scroll as soon as a pull is reversed.
@@ -83,16 +105,12 @@ export function usePullGesture({ listRef, canClear, onAction }: PullOptions): Pu
     stage.set(action ?? (nextDistance > 0 ? "pullingDown" : "pullingUp"));
   };
 
-  const endTouch = (): void => {
+  const endTouch = (closeDelayMs: number): void => {
     "worklet";
     isTouched.set(false);
     if (stage.get() === "idle") return;
     distance.set(0);
-    translation.set(
-      withTiming(0, timings.enter, (isFinished) => {
-        if (isFinished) stage.set("idle");
-      }),
-    );
+    closeGap(translation, stage, closeDelayMs);
   };
 
   // The reorderable list replaces this gesture's onBegin, onUpdate, onEnd and onFinalize.
@@ -118,9 +136,12 @@ export function usePullGesture({ listRef, canClear, onAction }: PullOptions): Pu
       "worklet";
       const action = getPullAction(distance.get());
       if (action) scheduleOnRN(onAction, action);
-      endTouch();
+      endTouch(action ? RENDER_TIMEOUT_MS : 0);
     })
-    .onTouchesCancelled(endTouch);
+    .onTouchesCancelled(() => {
+      "worklet";
+      endTouch(0);
+    });
 
   return {
     gesture,

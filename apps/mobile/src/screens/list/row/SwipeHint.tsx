@@ -12,7 +12,7 @@ export function SwipeHint({ onDismiss }: { onDismiss: () => void }): ReactElemen
     <Animated.View entering={transitions.fadeIn} style={styles.hint}>
       <Icon name="swap-horizontal" />
       <Text color="primary" style={styles.message} variant="metadata" weight="medium">
-        Swipe right to finish or plan a task.{"\n"}Swipe left to delete it.
+        Swipe right to finish or plan.{"\n"}Swipe left to delete.
       </Text>
       <IconButton
         color="textSecondary"

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { Pressable as NativePressable, View } from "react-native";
+import { Pressable as NativePressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { IconButton } from "@/components/IconButton";
@@ -30,6 +30,8 @@ type TaskRowContentProps = {
 /** Keeps a row from flashing at the start of a scroll or a swipe. */
 const PRESS_DELAY_MS = 80;
 const LONG_PRESS_DELAY_MS = 320;
+/** In a narrower window, a status chip beside the title would leave it only a few words. */
+const INLINE_CHIP_MIN_WIDTH_PT = 360;
 
 const OPEN_TASK_ACTIONS: RowActionName[] = [
   "complete",
@@ -58,6 +60,7 @@ export function TaskRowContent({
   const { controller, swipeGroup } = useListContext();
   const isTablet = useIsTablet();
   const isLargeText = useIsLargeText();
+  const isChipStacked = useWindowDimensions().width < INLINE_CHIP_MIN_WIDTH_PT || isLargeText;
   const segments = useMetadataSegments(task);
   const [isPressed, setIsPressed] = useState(false);
   const isSelected = useListState((state) => isTablet && state.selectedTaskId === task.id);
@@ -102,36 +105,41 @@ export function TaskRowContent({
       >
         <TaskIcon task={task} />
       </Pressable>
-      <NativePressable
-        accessibilityActions={actionNames.map((name) => ({ name, label: actions[name].label }))}
-        accessibilityHint="Edits the title"
-        aria-label={[task.title, ...(isDone ? ["done"] : spokenTexts)].join(", ")}
-        delayLongPress={LONG_PRESS_DELAY_MS}
-        onAccessibilityAction={(event) =>
-          actions[event.nativeEvent.actionName as RowActionName].onTrigger()
-        }
-        onLongPress={onLongPress}
-        onPress={editTitle}
-        onPressIn={() => setIsPressed(true)}
-        onPressOut={() => setIsPressed(false)}
-        role="button"
-        style={styles.texts}
-        unstable_pressDelay={PRESS_DELAY_MS}
-      >
-        <Text
-          color={isDone ? "textSecondary" : "textPrimary"}
-          numberOfLines={isLargeText ? 4 : 2}
-          style={isDone && styles.doneTitle}
-          testID="task-title"
-          variant={isDone ? "body" : "rowTitle"}
+      <View style={isChipStacked ? styles.stackedBody : styles.inlineBody}>
+        <NativePressable
+          accessibilityActions={actionNames.map((name) => ({ name, label: actions[name].label }))}
+          accessibilityHint="Edits the title"
+          aria-label={[task.title, ...(isDone ? ["done"] : spokenTexts)].join(", ")}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          onAccessibilityAction={(event) =>
+            actions[event.nativeEvent.actionName as RowActionName].onTrigger()
+          }
+          onLongPress={onLongPress}
+          onPress={editTitle}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
+          role="button"
+          style={[styles.texts, isChipStacked ? styles.stackedTexts : styles.inlineTexts]}
+          unstable_pressDelay={PRESS_DELAY_MS}
         >
-          {task.title}
-        </Text>
-        {segments.length > 0 && (
-          <TaskMetadata lineCount={isLargeText || task.share?.error ? 3 : 1} segments={segments} />
-        )}
-      </NativePressable>
-      <ShareStatusChip task={task} />
+          <Text
+            color={isDone ? "textSecondary" : "textPrimary"}
+            numberOfLines={isLargeText ? 4 : 2}
+            style={isDone && styles.doneTitle}
+            testID="task-title"
+            variant={isDone ? "body" : "rowTitle"}
+          >
+            {task.title}
+          </Text>
+          {segments.length > 0 && (
+            <TaskMetadata
+              lineCount={isLargeText || task.share?.error ? 3 : 1}
+              segments={segments}
+            />
+          )}
+        </NativePressable>
+        <ShareStatusChip task={task} />
+      </View>
       <IconButton
         color="outline"
         icon="chevron-forward"
@@ -162,13 +170,21 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
     paddingStart: sizes.listMargin,
   },
-  texts: {
+  inlineBody: { flex: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center" },
+  stackedBody: {
     flex: 1,
     alignSelf: "stretch",
+    alignItems: "flex-start",
+    paddingBottom: spacing.sm,
+  },
+  texts: {
+    alignSelf: "stretch",
     justifyContent: "center",
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
     paddingEnd: spacing.xs,
   },
+  inlineTexts: { flex: 1, paddingBottom: spacing.sm },
+  stackedTexts: { flexGrow: 1 },
   doneTitle: { textDecorationLine: "line-through" },
   chevron: { alignSelf: "stretch" },
   separator: {
