@@ -2,7 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Task, TaskChange } from "./model";
 import type { TaskStore } from "./task-store";
-import { listChangedFields } from "./versioning";
+import { listChangedFields, type VersionedRecord } from "./versioning";
+
+const PROCESSING_FIELDS: (keyof Task)[] = ["state", "dueAt", "completionCount"];
+const CONTENT_FIELDS: (keyof Task)[] = ["title", "note", "subtasks"];
 
 export type UndoKind = "delete" | "complete" | "defer" | "schedule" | "clear" | "move" | "restore";
 
@@ -24,9 +27,17 @@ export function createUndo(tasks: TaskStore): Undo {
   const store = createStore<{ offer: UndoOffer | null }>(() => ({ offer: null }));
 
   function revertStep(changes: TaskChange[]): void {
+    const remainingChanges = changes.filter(
+      (change) => !isSuperseded(change, tasks.getTask(change.id)),
+    );
+    const createdIds = changes.filter((change) => !change.before).map((change) => change.id);
+    // A created task is a copy of the step's other task, so the two revert only together.
+    if (createdIds.length > 0 && remainingChanges.length < changes.length) return;
     tasks.commitEdit({
-      tasks: changes.flatMap((change) => revertChange(change, tasks.getTask(change.id)) ?? []),
-      deletedTaskIds: changes.filter((change) => !change.before).map((change) => change.id),
+      tasks: remainingChanges.flatMap(
+        (change) => revertChange(change, tasks.getTask(change.id)) ?? [],
+      ),
+      deletedTaskIds: createdIds,
     });
   }
 
@@ -56,12 +67,34 @@ export function listUndoSubjects(offer: UndoOffer): Task[] {
   return [...subjects.values()];
 }
 
-/** Reverts only the fields that the change touched, so an edit made since then survives. */
+/** Whether reverting the change would discard a later one. */
+function isSuperseded({ before, after }: TaskChange, current: Task | undefined): boolean {
+  if (!after) return current !== undefined;
+  if (!current) return true;
+  // Reverting a creation deletes the task, and with it any text typed since.
+  const guardedFields = before ? PROCESSING_FIELDS : [...PROCESSING_FIELDS, ...CONTENT_FIELDS];
+  return listChangedFields(after, current).some((field) => guardedFields.includes(field));
+}
+
 function revertChange({ before, after }: TaskChange, current: Task | undefined): Task | null {
-  if (!before) return null;
-  if (!after) return current ?? before;
-  // The task was deleted, completed or otherwise processed again, which supersedes the change.
-  if (current?.state !== after.state) return null;
-  const previousValues = listChangedFields(before, after).map((field) => [field, before[field]]);
-  return { ...current, ...(Object.fromEntries(previousValues) as Partial<Task>) };
+  if (!before || !after || !current) return before;
+  const subtasks = current.subtasks.map((subtask) => {
+    const subtaskBefore = before.subtasks.find(({ id }) => id === subtask.id);
+    const subtaskAfter = after.subtasks.find(({ id }) => id === subtask.id);
+    return subtaskBefore && subtaskAfter
+      ? revertFields(subtaskBefore, subtaskAfter, subtask)
+      : subtask;
+  });
+  return { ...revertFields(before, after, current), subtasks };
+}
+
+/** Reverts only the fields that differ from `before` to `after`, so a later edit survives. */
+function revertFields<Value extends VersionedRecord>(
+  before: Value,
+  after: Value,
+  current: Value,
+): Value {
+  const reverted = { ...current };
+  for (const field of listChangedFields(before, after)) reverted[field] = before[field];
+  return reverted;
 }
