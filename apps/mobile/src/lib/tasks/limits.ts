@@ -4,6 +4,7 @@ import type { Task } from "./model";
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_SUBTASK_COUNT = 200;
+const MAX_YEAR = 9999;
 
 /** Input past a limit. Nothing was saved, and `message` is written for the user. */
 export class LimitError extends Error {
@@ -21,7 +22,7 @@ export function truncateText(text: string, maxLength: number): string {
   return [...text.slice(0, maxLength * 2)].slice(0, maxLength).join("");
 }
 
-type LimitedFields = Pick<Task, "title" | "note" | "subtasks">;
+type LimitedFields = Pick<Task, "title" | "note" | "subtasks" | "dueAt">;
 
 /** Returns the message for the first limit that `task` exceeds, or `null`. */
 export function findLimitViolation(task: LimitedFields): string | null {
@@ -33,6 +34,9 @@ export function findLimitViolation(task: LimitedFields): string | null {
   }
   if (task.subtasks.some((subtask) => exceedsLength(subtask.title, MAX_TITLE_LENGTH))) {
     return `A subtask can have up to ${MAX_TITLE_LENGTH} characters.`;
+  }
+  if (task.dueAt && Number.parseInt(task.dueAt, 10) > MAX_YEAR) {
+    return `A date can’t be later than the year ${MAX_YEAR}.`;
   }
   return null;
 }

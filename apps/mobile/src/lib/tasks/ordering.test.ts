@@ -26,7 +26,8 @@ test("a day starts with its date-only tasks and continues in time order", async 
   const core = await openTestCore();
   for (const time of ["18:00", "09:00", "00:00"]) {
     const schedule = { dueAt: `2027-01-08T${time}`, hasTime: time !== "00:00", reminderOn: false };
-    core.taskActions.addTasks([time], { schedule });
+    const [id] = core.taskActions.addTasks([time]);
+    core.taskActions.scheduleTask(id!, schedule);
   }
   expect(listActiveTitles(core)).toEqual(["00:00", "09:00", "18:00"]);
 });

@@ -76,3 +76,13 @@ test("a new two-weekly series starts on the nearest matching weekday", () => {
   const pattern = { freq: "weekly" as const, interval: 2, weekdays: [1], endsAt: null };
   expect(getFirstOccurrence(pattern, "2027-01-08")).toBe("2027-01-11T00:00");
 });
+
+test("a rule ends with the year 9999", () => {
+  const rule = buildRule({ freq: "yearly", interval: 99, anchorAt: "9999-12-31T00:00" });
+  expect(getNextOccurrence(rule, "9999-12-31")).toBeNull();
+});
+
+test("a weekly rule anchored after its weekday finds the next week", () => {
+  const rule = buildRule({ freq: "weekly", weekdays: [1], anchorAt: "2027-01-10T00:00" });
+  expect(getNextOccurrence(rule, "2027-01-16")).toBe("2027-01-18T00:00");
+});

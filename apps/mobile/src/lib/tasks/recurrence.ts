@@ -20,13 +20,16 @@ export const FREQUENCY_UNITS: Record<RepeatRule["freq"], DateUnit> = {
   yearly: "year",
 };
 
+// The current period, the next one, whose weekdays can precede the anchor's, and one more.
+const SEARCH_PERIOD_COUNT = 3;
+
 /** Returns the first `dueAt` on a day later than `afterDate`, or `null` once the rule has ended. */
 export function getNextOccurrence(
   rule: AnchoredPattern,
   afterDate: LocalDate,
 ): LocalDateTime | null {
   const date = findNextDate(rule, afterDate);
-  if (rule.endsAt && date > rule.endsAt) return null;
+  if (!date || (rule.endsAt && date > rule.endsAt)) return null;
   return joinDateTime(date, getTimePart(rule.anchorAt));
 }
 
@@ -37,20 +40,23 @@ export function getFirstOccurrence(pattern: RepeatPattern, startDate: LocalDate)
   return getNextOccurrence({ ...pattern, interval: 1, anchorAt }, previousDate) ?? anchorAt;
 }
 
-function findNextDate(rule: AnchoredPattern, afterDate: LocalDate): LocalDate {
+/** Returns `null` if that date is past the year 9999, which `LocalDate` cannot represent. */
+function findNextDate(rule: AnchoredPattern, afterDate: LocalDate): LocalDate | null {
   const anchorDate = getDatePart(rule.anchorAt);
   const unit = FREQUENCY_UNITS[rule.freq];
   const dayOffsets = getDayOffsets(rule);
-  const elapsedPeriods = Math.floor(getDateDifference(anchorDate, afterDate, unit) / rule.interval);
+  const elapsedUnits = Math.max(0, getDateDifference(anchorDate, afterDate, unit));
+  const firstPeriod = Math.floor(elapsedUnits / rule.interval);
 
   // Each period is computed from the anchor, so one short month does not shift the later ones.
-  for (let period = Math.max(0, elapsedPeriods - 1); ; period += 1) {
+  for (let period = firstPeriod; period < firstPeriod + SEARCH_PERIOD_COUNT; period += 1) {
     const periodDate = addToDate(anchorDate, period * rule.interval, unit);
     const date = dayOffsets
       .map((dayOffset) => addToDate(periodDate, dayOffset, "day"))
       .find((candidate) => candidate >= anchorDate && candidate > afterDate);
     if (date) return date;
   }
+  return null;
 }
 
 /** Lists a period's occurrences as days from the anchor's weekday, in a week that starts on Monday. */

@@ -89,3 +89,9 @@ test("an action on an unknown id changes nothing", async () => {
   const { taskActions } = await openTestCore();
   expect(taskActions.deferTask("missing", "day")).toEqual([]);
 });
+
+test("a date after the year 9999 is refused", async () => {
+  const { taskActions } = await openTestCore([{ id: "a" }]);
+  const schedule = { dueAt: "32027-01-08T00:00", hasTime: false, reminderOn: false };
+  expect(() => taskActions.scheduleTask("a", schedule)).toThrow("year 9999");
+});

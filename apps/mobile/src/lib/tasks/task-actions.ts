@@ -22,7 +22,6 @@ import { fitTitle, renameTask } from "./text";
 export type AddTasksOptions = {
   /** Inserts below this collected task instead of at the top, to keep a serial run in order. */
   afterTaskId?: string | null;
-  schedule?: Schedule;
 };
 
 /**
@@ -81,20 +80,16 @@ export function createTaskActions(tasks: TaskStore): TaskActions {
     return tasks.commitEdit({ tasks: [{ ...after, sortIndex }] }, origin);
   };
 
-  const addTasks: TaskActions["addTasks"] = (texts, { afterTaskId, schedule } = {}) => {
+  const addTasks: TaskActions["addTasks"] = (texts, { afterTaskId } = {}) => {
     const newTasks = texts
       .map((text) => createTask({ id: createId(), ...fitTitle(text, null) }, new Date()))
       .filter((task) => task.title);
     newTasks.forEach(assertWithinLimits);
     if (!newTasks[0]) return [];
 
-    if (schedule) {
-      tasks.commitEdit({ tasks: newTasks.map((task) => scheduleTask(task, schedule)) });
-    } else {
-      const collectedTasks = listGroup(newTasks[0]);
-      const index = collectedTasks.findIndex((task) => task.id === afterTaskId) + 1;
-      tasks.commitEdit({ tasks: insertIntoGroup(collectedTasks, newTasks, index) });
-    }
+    const collectedTasks = listGroup(newTasks[0]);
+    const index = collectedTasks.findIndex((task) => task.id === afterTaskId) + 1;
+    tasks.commitEdit({ tasks: insertIntoGroup(collectedTasks, newTasks, index) });
     return newTasks.map((task) => task.id);
   };
 

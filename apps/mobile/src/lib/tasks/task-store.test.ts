@@ -110,3 +110,10 @@ test("listeners see commits in order when one of them commits", async () => {
   taskActions.renameTask("a", "First");
   expect(seenTitles).toEqual(["First", "Second"]);
 });
+
+test("an edit that the next launch could not read is not saved", async () => {
+  const core = await openTestCore([{ id: "a" }]);
+  const invalidTask = { ...core.tasks.getTask("a")!, dueAt: "1-01-01T00:00" };
+  expect(() => core.tasks.commitEdit({ tasks: [invalidTask] }, "share")).toThrow("dueAt");
+  expect((await relaunchTestCore(core)).tasks.getTask("a")?.dueAt).toBeNull();
+});

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { cacheSuccess } from "../cache-success";
 import type { Database } from "../storage/database";
 import { applyCommit, type Commit, type CommitOrigin, type TasksState } from "./commit";
-import type { Person, Task, TaskChange, Tombstone } from "./model";
+import { taskSchema, type Person, type Task, type TaskChange, type Tombstone } from "./model";
 import {
   deleteStaleTask,
   deleteTombstone,
@@ -37,6 +37,7 @@ export type TaskStore = {
   /**
    * Saves an edit: stamps `updatedAt` on each changed record and creates tombstones for removed
    * ones. An edit from a share is stamped `previous + 1 ms`, so it never beats a user's later edit.
+   * Throws, and saves nothing, if a task does not match `taskSchema`.
    */
   commitEdit(edit: Edit, origin?: CommitOrigin): TaskChange[];
   /** Saves records with the timestamps and tombstones that they came with. */
@@ -70,6 +71,8 @@ export async function openTaskStore(database: Database): Promise<TaskStore> {
   }
 
   const commitEdit: TaskStore["commitEdit"] = (edit, origin = "user") => {
+    // One invalid record would make every later launch fail.
+    edit.tasks?.forEach((task) => taskSchema.parse(task));
     const state = store.getState();
     const now = new Date();
     const getTimestamp: TimestampSource = (previous) =>
