@@ -8,7 +8,7 @@ import {
   type LocalDateTime,
   type LocalTime,
 } from "../dates/local-date";
-import type { Task } from "../tasks/model";
+import type { RepeatRule, Task } from "../tasks/model";
 import { compareStrings } from "../tasks/ordering";
 import { isOpen } from "../tasks/queries";
 import { getNextOccurrence } from "../tasks/recurrence";
@@ -34,23 +34,21 @@ export type OccurrenceQuery = {
   limit: number;
 };
 
-/** A shared task rings on the recipient's device, not on the sender's. */
+/** Overdue tasks often share a rule, and recurrence arithmetic is the slowest part of planning. */
+type CachingQuery = OccurrenceQuery & { nextDates: Map<string, LocalDate | null> };
+
+type DateBound = { date: LocalDate; isInclusive: boolean };
+
+/** A shared task's reminder fires on the recipient's device, not on the sender's. */
 export function hasReminder(task: Task | null | undefined): task is TaskWithReminder {
   if (!task?.reminderOn || task.dueAt === null || !isOpen(task)) return false;
   return task.state !== "delegated" || task.remoteShareId === null;
 }
 
 /** Lists the occurrences nearest to `query.now`, in time order. */
-export function listOccurrences(tasks: readonly Task[], query: OccurrenceQuery): Occurrence[] {
-  const firstOccurrences = tasks
-    .filter(hasReminder)
-    .flatMap((task) => findFirstOccurrence(task, query) ?? [])
-    .sort(compareOccurrences);
-  const startedCount = firstOccurrences.filter(({ remindAt }) => remindAt <= query.now).length;
-  const queue = firstOccurrences.slice(
-    Math.max(0, startedCount - query.limit),
-    startedCount + query.limit,
-  );
+export function listOccurrences(tasks: readonly Task[], options: OccurrenceQuery): Occurrence[] {
+  const query: CachingQuery = { ...options, nextDates: new Map() };
+  const queue = listInitialOccurrences(tasks, query);
 
   // Expanding one occurrence at a time bounds the recurrence arithmetic by `limit`.
   const occurrences: Occurrence[] = [];
@@ -69,7 +67,22 @@ export function listOccurrences(tasks: readonly Task[], query: OccurrenceQuery):
   return occurrences;
 }
 
-function findFirstOccurrence(task: TaskWithReminder, query: OccurrenceQuery): Occurrence | null {
+/** Lists at most one occurrence per task, in time order. */
+function listInitialOccurrences(tasks: readonly Task[], query: CachingQuery): Occurrence[] {
+  const { now, limit } = query;
+  const occurrences = tasks
+    .filter(hasReminder)
+    .flatMap((task) => findFirstOccurrence(task, query) ?? []);
+  const started = occurrences.filter(({ remindAt }) => remindAt <= now).sort(compareOccurrences);
+  const upcoming = [
+    ...occurrences.filter(({ remindAt }) => remindAt > now),
+    // A started occurrence past `limit` is omitted, but its task's next occurrence is not.
+    ...started.slice(0, -limit).flatMap(({ task }) => findLaterOccurrence(task, now, query) ?? []),
+  ].sort(compareOccurrences);
+  return [...started.slice(-limit), ...upcoming.slice(0, limit)];
+}
+
+function findFirstOccurrence(task: TaskWithReminder, query: CachingQuery): Occurrence | null {
   const current = createOccurrence(task, task.dueAt, task.hasTime, query);
   if (task.snoozedUntil) current.remindAt = toLocalDateTime(new Date(task.snoozedUntil));
   return current.remindAt >= query.earliestRemindAt
@@ -81,16 +94,37 @@ function findFirstOccurrence(task: TaskWithReminder, query: OccurrenceQuery): Oc
 function findLaterOccurrence(
   task: TaskWithReminder,
   after: LocalDateTime,
-  query: OccurrenceQuery,
+  query: CachingQuery,
 ): Occurrence | null {
   const rule = task.repeatRule;
   if (!rule) return null;
-  const time = rule.anchorHasTime ? getTimePart(rule.anchorAt) : query.defaultReminderTime;
-  const lastElapsedDate = addToDate(getDatePart(after), time > getTimePart(after) ? -1 : 0, "day");
+  const anchorTime = getTimePart(rule.anchorAt);
+  const reminderTime = rule.anchorHasTime ? anchorTime : query.defaultReminderTime;
   const dueDate = getDatePart(task.dueAt);
-  const dueAt = getNextOccurrence(rule, dueDate > lastElapsedDate ? dueDate : lastElapsedDate);
-  if (dueAt === null || getDatePart(dueAt) > query.lastRepeatDate) return null;
-  return createOccurrence(task, dueAt, rule.anchorHasTime, query);
+  const afterDate = getDatePart(after);
+  const lowerBound: DateBound =
+    dueDate >= afterDate
+      ? { date: dueDate, isInclusive: false }
+      : { date: afterDate, isInclusive: reminderTime > getTimePart(after) };
+  const date = findNextDate(rule, lowerBound, query);
+  if (date === null || date > query.lastRepeatDate) return null;
+  return createOccurrence(task, joinDateTime(date, anchorTime), rule.anchorHasTime, query);
+}
+
+function findNextDate(
+  rule: RepeatRule,
+  { date, isInclusive }: DateBound,
+  { nextDates }: CachingQuery,
+): LocalDate | null {
+  const { freq, interval, weekdays, endsAt, anchorAt } = rule;
+  const key = [freq, interval, weekdays, endsAt, getDatePart(anchorAt), date, isInclusive].join(
+    " ",
+  );
+  if (!nextDates.has(key)) {
+    const dueAt = getNextOccurrence(rule, isInclusive ? addToDate(date, -1, "day") : date);
+    nextDates.set(key, dueAt && getDatePart(dueAt));
+  }
+  return nextDates.get(key) ?? null;
 }
 
 function createOccurrence(

@@ -257,3 +257,19 @@ test("a one-shot reminder has no repeats", () => {
     "2027-01-08T17:00",
   ]);
 });
+
+test("a daily task fires tomorrow although more reminders than fit have started since", () => {
+  const dailySeed: TaskSeed = { dueAt: "2027-01-08T08:50", repeatRule: { freq: "daily" } };
+  const laterSeeds = Array.from({ length: 70 }, () => ({ dueAt: "2027-01-08T09:00" }));
+  const plan = createPlan([dailySeed, ...laterSeeds], { now: "2027-01-08T09:30" });
+  expect(listLocalTimes(plan)).toContain("2027-01-09T08:50");
+});
+
+test("overdue tasks that differ only in their time each fire at their next occurrence", () => {
+  const seeds = ["07:00", "18:00"].map((time): TaskSeed => ({
+    dueAt: `2027-01-01T${time}`,
+    repeatRule: { freq: "daily" },
+  }));
+  const plan = createPlan(seeds, { now: "2027-01-08T12:00" });
+  expect(listLocalTimes(plan).slice(0, 2)).toEqual(["2027-01-08T18:00", "2027-01-09T07:00"]);
+});
