@@ -9,7 +9,7 @@ export const files: FileAdapter = {
   async shareFile({ name, mimeType, text }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    await file.write(text);
+    file.write(text);
     // On iPad the share sheet is a popover, which needs a point to attach to.
     const { width, height } = Dimensions.get("window");
     const anchor = { x: width / 2, y: height / 2, width: 1, height: 1 };

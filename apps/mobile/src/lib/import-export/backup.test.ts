@@ -117,3 +117,14 @@ test("the export of unreadable storage imports as a backup", async () => {
   const { name, text } = shareFile.mock.calls[0][0];
   expect((await readTestFile(name, text)).tasks).toMatchObject([{ title: "Buy stamps" }]);
 });
+
+test("of two versions of a task in one file, the later one is imported", async () => {
+  const tasks = [
+    buildTask({ id: "a", title: "Later", updatedAt: "2027-01-02T00:00:00.000Z" }),
+    buildTask({ id: "a", title: "Earlier", updatedAt: "2027-01-01T00:00:00.000Z" }),
+  ];
+  const text = serializeBackup({ tasks, people: [], settings: {} }, new Date());
+  const core = await openTestCore();
+  await applyImport(core, await readTestFile("recovery.json", text));
+  expect(listActiveTitles(core)).toEqual(["Later"]);
+});

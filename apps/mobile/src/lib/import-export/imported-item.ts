@@ -37,23 +37,27 @@ export function createLabelledNote(label: string, value: string): string {
  */
 export function nestLinkedItems(links: LinkedItem[]): ImportedItem[] {
   const linksByKey = new Map(links.filter((link) => link.key).map((link) => [link.key, link]));
+  const roots = new Map<LinkedItem, LinkedItem | null>();
 
-  function findRoot(link: LinkedItem): LinkedItem {
-    const visited = new Set<LinkedItem>();
-    let current = link;
-    while (!visited.has(current)) {
-      visited.add(current);
-      const parent = linksByKey.get(current.parentKey);
-      if (!parent) return current;
-      current = parent;
+  /** Returns `null` for a cycle. Caching each ancestor's root keeps a long chain linear. */
+  function findRoot(link: LinkedItem): LinkedItem | null {
+    const path = new Set<LinkedItem>();
+    let topmost = link;
+    let next: LinkedItem | undefined = link;
+    while (next && !path.has(next) && !roots.has(next)) {
+      path.add(next);
+      topmost = next;
+      next = linksByKey.get(next.parentKey);
     }
-    return link;
+    const root = next ? (roots.get(next) ?? null) : topmost;
+    for (const member of path) roots.set(member, root);
+    return root;
   }
 
   const rootItems: ImportedItem[] = [];
   for (const link of links) {
     const root = findRoot(link);
-    if (root === link) rootItems.push(link.item);
+    if (root === null || root === link) rootItems.push(link.item);
     else root.item.children.push(link.item);
   }
   return rootItems;

@@ -19,7 +19,7 @@ export async function previewImport(
   contents: ImportContents,
 ): Promise<ImportCounts> {
   await core.tasks.loadArchive();
-  const tasks = [...indexById(contents.tasks).values()];
+  const tasks = listLatestVersions(contents.tasks);
   const savedTasks = listTasksToSave(core.tasks, tasks, contents.isBackup);
   const updatedCount = savedTasks.filter((task) => core.tasks.getTask(task.id)).length;
   return {
@@ -41,7 +41,7 @@ export async function applyImport(
   core.tasks.commitRecords({ people }, "import");
   core.settings.setState((settings) => mergeSettings(settings, contents.settings));
 
-  const tasks = [...indexById(contents.tasks).values()];
+  const tasks = listLatestVersions(contents.tasks);
   for (let start = 0; start < tasks.length; start += TASKS_PER_COMMIT) {
     const batch = tasks.slice(start, start + TASKS_PER_COMMIT);
     const savedTasks = listTasksToSave(core.tasks, batch, contents.isBackup);
@@ -49,6 +49,13 @@ export async function applyImport(
     await core.database.flushWrites();
     reportProgress?.((start + batch.length) / tasks.length);
   }
+}
+
+/** A recovery file can hold several versions of one task. */
+function listLatestVersions(tasks: Task[]): Task[] {
+  const tasksById = new Map<string, Task>();
+  for (const task of tasks) tasksById.set(task.id, selectLater(tasksById.get(task.id), task));
+  return [...tasksById.values()];
 }
 
 function listTasksToSave(store: TaskStore, importedTasks: Task[], isBackup: boolean): Task[] {
@@ -97,10 +104,10 @@ function mergeTask(local: Task, imported: Task, tombstones: Tombstones): Task | 
 }
 
 function selectLater<Value extends VersionedRecord>(
-  local: Value | undefined,
-  imported: Value,
+  first: Value | undefined,
+  second: Value,
 ): Value {
-  return local && local.updatedAt >= imported.updatedAt ? local : imported;
+  return first && first.updatedAt >= second.updatedAt ? first : second;
 }
 
 /** An imported setting applies only where the user has not changed the default. */

@@ -26,20 +26,32 @@ test.each([
   ["FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,FR", { freq: "weekly", interval: 2, weekdays: [1, 5] }],
   ["FREQ=DAILY;UNTIL=20270301", { freq: "daily", endsAt: "2027-03-01" }],
   ["FREQ=MONTHLY;BYMONTHDAY=1", { freq: "monthly" }],
+  ["FREQ=DAILY;COUNT=3", { freq: "daily", endsAt: "2027-02-03" }],
+  ["FREQ=MONTHLY;INTERVAL=3;COUNT=1", { endsAt: "2027-02-01" }],
+  ["FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,FR;COUNT=4", { endsAt: "2027-02-19" }],
+  ["FREQ=WEEKLY;WKST=SU;BYDAY=SU,MO", { weekdays: [0, 1] }],
 ])("the rule %s becomes a repeat", async (rule, repeatRule) => {
   expect(
     await readTodos(["SUMMARY:Mow", "DUE;VALUE=DATE:20270201", `RRULE:${rule}`]),
   ).toMatchObject([{ repeatRule }]);
 });
 
-test.each(["FREQ=MONTHLY;BYDAY=-1FR", "FREQ=HOURLY", "FREQ=DAILY;COUNT=3"])(
-  "the rule %s goes into the note",
-  async (rule) => {
-    expect(await readTodos(["SUMMARY:Mow", `RRULE:${rule}`])).toMatchObject([
-      { repeatRule: null, note: `Repeat: ${rule}` },
-    ]);
-  },
-);
+test.each([
+  "FREQ=MONTHLY;BYDAY=-1FR",
+  "FREQ=HOURLY",
+  "FREQ=YEARLY;COUNT=999999",
+  "FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,MO;WKST=SU",
+])("the rule %s goes into the note", async (rule) => {
+  expect(
+    await readTodos(["SUMMARY:Mow", "DUE;VALUE=DATE:20270201", `RRULE:${rule}`]),
+  ).toMatchObject([{ repeatRule: null, note: `Repeat: ${rule}` }]);
+});
+
+test("a rule with a count but no date to count from goes into the note", async () => {
+  expect(await readTodos(["SUMMARY:Mow", "RRULE:FREQ=DAILY;COUNT=3"])).toMatchObject([
+    { repeatRule: null, note: "Repeat: FREQ=DAILY;COUNT=3" },
+  ]);
+});
 
 test("a related task becomes a subtask", async () => {
   expect(await readTodos(["UID:1", "SUMMARY:Mow"], ["SUMMARY:Fuel", "RELATED-TO:1"])).toMatchObject(

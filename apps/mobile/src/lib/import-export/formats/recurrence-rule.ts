@@ -1,7 +1,8 @@
 import ICAL from "ical.js";
 
-import { getDatePart, toLocalDate } from "../../dates/local-date";
+import { addToDate, getDatePart, toLocalDate, type LocalDate } from "../../dates/local-date";
 import { repeatRuleSchema, type RepeatPattern } from "../../tasks/model";
+import { FREQUENCY_UNITS, getNextOccurrence, type AnchoredPattern } from "../../tasks/recurrence";
 import { createLabelledNote, type ImportedDue } from "../imported-item";
 
 const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
@@ -38,16 +39,30 @@ function parsePattern(text: string, due: ImportedDue | undefined): RepeatPattern
   const ruleText = text.toUpperCase().replace(/^RRULE:/, "");
   if (!ruleText.split(";").every((part) => isSupportedPart(part, ruleText, due))) return undefined;
   try {
-    const { freq, interval, parts, until } = ICAL.Recur.fromString(ruleText);
-    return patternSchema.parse({
+    const { freq, interval, parts, until, count } = ICAL.Recur.fromString(ruleText);
+    const pattern = patternSchema.parse({
       freq: freq.toLowerCase(),
       interval,
       weekdays: parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code)) ?? null,
       endsAt: until ? toLocalDate(until.toJSDate()) : null,
     });
+    if (!count || !due) return pattern;
+    const endsAt = getOccurrenceDate({ ...pattern, anchorAt: due.dueAt }, count - 1);
+    return patternSchema.parse({ ...pattern, endsAt });
   } catch {
     return undefined;
   }
+}
+
+/** Returns the date of the occurrence at `index`; the anchor has index 0. */
+function getOccurrenceDate(rule: AnchoredPattern, index: number): LocalDate {
+  const occurrencesPerPeriod = rule.weekdays?.length ?? 1;
+  const unitCount = Math.floor(index / occurrencesPerPeriod) * rule.interval;
+  let date = addToDate(getDatePart(rule.anchorAt), unitCount, FREQUENCY_UNITS[rule.freq]);
+  for (let step = 0; step < index % occurrencesPerPeriod; step += 1) {
+    date = getDatePart(getNextOccurrence(rule, date) ?? date);
+  }
+  return date;
 }
 
 /** A day or month part is supported only where it restates the due date. */
@@ -63,7 +78,12 @@ function isSupportedPart(part: string, ruleText: string, due: ImportedDue | unde
       return /FREQ=(MONTHLY|YEARLY)/.test(ruleText) && Number(value) === dueDay;
     case "BYMONTH":
       return ruleText.includes("FREQ=YEARLY") && Number(value) === dueMonth;
+    case "COUNT":
+      return due !== undefined && Number(value) >= 1;
+    case "WKST":
+      // Offhand's weeks start on Monday, which moves Sunday in a rule that skips weeks.
+      return value === "MO" || !/INTERVAL=(?!1\b)/.test(ruleText) || !/SU,|,SU/.test(ruleText);
     default:
-      return ["", "FREQ", "INTERVAL", "UNTIL", "WKST"].includes(name);
+      return ["", "FREQ", "INTERVAL", "UNTIL"].includes(name);
   }
 }

@@ -52,3 +52,15 @@ test.each(["when it is dry", "every 3rd friday", "01/02/2027"])(
     ]);
   },
 );
+
+test.each([
+  ["subtasks", "task,Book a room,,2,", "task,Send the agenda,,2,"],
+  ["notes", "note,In Berlin,,,", "note,In Paris,,,"],
+])(
+  "the same title with other %s in another project is a new task",
+  async (_name, row, otherRow) => {
+    const [task] = await readRows("task,Kickoff,,1,", row);
+    const [otherTask] = await readRows("task,Kickoff,,1,", otherRow);
+    expect(otherTask?.id).not.toBe(task?.id);
+  },
+);

@@ -25,7 +25,12 @@ function parseRows(rows: CsvRow[], now: Date): ImportedItem[] {
     const parent = Number(row.getCell("INDENT")) > 1 ? rootItems.at(-1) : undefined;
     (parent?.children ?? rootItems).push(previousItem);
   }
-  return rootItems;
+  return rootItems.map((item) => ({ ...item, identity: getFullIdentity(item) }));
+}
+
+/** Todoist exports no ids and one file per project, so only their content tells two tasks apart. */
+function getFullIdentity(item: ImportedItem): string {
+  return JSON.stringify([item, ...item.children].map(({ identity, notes }) => [identity, notes]));
 }
 
 function parseRowType(text: string): string | null {
@@ -39,7 +44,7 @@ function parseTaskRow(row: CsvRow, now: Date): ImportedItem {
   const plan = dateText ? parseTodoistDate(dateText, now) : null;
   const dateNote = plan ? "" : createLabelledNote("Date", dateText);
   return {
-    identity: JSON.stringify([title, description, dateText]),
+    identity: JSON.stringify([title, dateText]),
     title,
     notes: [description, dateNote, createLabelledNote("Deadline", row.getCell("DEADLINE"))],
     ...plan,

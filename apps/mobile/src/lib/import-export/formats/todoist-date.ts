@@ -46,7 +46,7 @@ function parseCadence(text: string): RepeatCadence | null {
   if (/^(week|work)day$/.test(period)) {
     return count ? null : { freq: "weekly", interval, weekdays: WORKDAYS };
   }
-  const weekdays = period.split(/\s*,\s*| and /).map(parseWeekday);
+  const weekdays = period.split(/,| and /).map((word) => parseWeekday(word.trim()));
   return weekdays.includes(-1) ? null : { freq: "weekly", interval, weekdays };
 }
 

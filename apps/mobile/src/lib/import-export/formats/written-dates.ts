@@ -9,6 +9,9 @@ import {
 } from "../../dates/local-date";
 import type { ImportedDue } from "../imported-item";
 
+/** Longer text is not parsed, because chrono's running time grows faster than its input. */
+const MAX_DATE_TEXT_LENGTH = 100;
+
 // 01/02/2027 is January or February, depending on who wrote it.
 const AMBIGUOUS_DATE_PATTERN = /(^|\s)(0?[1-9]|1[0-2])[./-](0?[1-9]|1[0-2])(?!\d)/;
 
@@ -28,6 +31,7 @@ export function parseWrittenTime(text: string, now: Date): LocalTime | null {
 }
 
 function parseWholeText(text: string, now: Date): ParsedResult["start"] | null {
+  if (text.length > MAX_DATE_TEXT_LENGTH) return null;
   const [result] = casual.parse(text, now);
   return result?.text === text && !result.end ? result.start : null;
 }
