@@ -2,7 +2,7 @@ import { nativeModules } from "./test/native-notification-modules";
 import { nativeStorage } from "./test/native-storage-module";
 
 import { act, render, screen } from "@testing-library/react-native";
-import { AppRegistry } from "react-native";
+import { AppRegistry, NativeModules } from "react-native";
 
 import { openCore } from "@/lib/core";
 
@@ -20,6 +20,13 @@ beforeAll(async () => {
   Object.assign(globalThis.expo.modules, {
     ExpoBackgroundTask: backgroundTaskModule,
     ExpoContactsNext: { Contact: class {} },
+  });
+  Object.assign(NativeModules, {
+    AndroidWidget: { getWidgetInfo: async () => [] },
+    RNCDatePicker: {},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
   });
   jest.requireActual("./index");
   await jest.advanceTimersByTimeAsync(0);

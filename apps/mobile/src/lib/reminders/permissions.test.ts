@@ -59,11 +59,12 @@ test("a second reminder does not repeat a declined prompt", async () => {
     promptResult: "requestable",
   });
   const requestPermission = jest.spyOn(notifications, "requestPermission");
-  const app = await startTestReminders([TASK_WITH_REMINDER], notifications);
+  const app = await startTestReminders(
+    [TASK_WITH_REMINDER, { ...TASK_WITHOUT_REMINDER, id: "rent" }],
+    notifications,
+  );
 
-  app.taskActions.addTasks(["Pay the rent"], {
-    schedule: { dueAt: "2027-01-09T09:00", hasTime: true, reminderOn: true },
-  });
+  app.taskActions.updateTask("rent", { reminderOn: true });
   await waitForReconciliation();
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
