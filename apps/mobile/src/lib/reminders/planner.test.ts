@@ -273,3 +273,8 @@ test("overdue tasks that differ only in their time each fire at their next occur
   const plan = createPlan(seeds, { now: "2027-01-08T12:00" });
   expect(listLocalTimes(plan).slice(0, 2)).toEqual(["2027-01-08T18:00", "2027-01-09T07:00"]);
 });
+
+test("a snoozed reminder is not planned again within the second in which it fired", () => {
+  const seed = { snoozedUntil: "2027-01-08T15:00:20.900Z" };
+  expect(createPlan([seed], { now: "2027-01-08T15:00:20.400Z" })).toEqual([]);
+});

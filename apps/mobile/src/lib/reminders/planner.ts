@@ -59,7 +59,7 @@ function listTaskCandidates({ tasks, settings, capacity, now }: PlanInput): Requ
 
   return occurrences.flatMap((occurrence) => {
     const reminderId = `${occurrence.task.id}.${occurrence.dueAt}`;
-    const firstFireAtMs = getFirstFireTime(occurrence).getTime();
+    const firstFireAtMs = getFirstFireTimeMs(occurrence);
     return Array.from({ length: 1 + repeatCount }, (_, repeatIndex) => {
       const fireAtMs = firstFireAtMs + repeatIndex * intervalMs;
       const createRequest = () => createTaskRequest(occurrence, fireAtMs, soundId);
@@ -68,10 +68,11 @@ function listTaskCandidates({ tasks, settings, capacity, now }: PlanInput): Requ
   });
 }
 
-function getFirstFireTime({ task, dueAt, remindAt }: Occurrence): Date {
+function getFirstFireTimeMs({ task, dueAt, remindAt }: Occurrence): number {
+  if (!task.snoozedUntil || dueAt !== task.dueAt) return parseLocalDateTime(remindAt).getTime();
   // A snooze is an instant, and its wall-clock time is ambiguous when daylight saving ends.
-  if (task.snoozedUntil && dueAt === task.dueAt) return new Date(task.snoozedUntil);
-  return parseLocalDateTime(remindAt);
+  // On iOS, expo-notifications truncates a trigger to whole seconds, so the plan does too.
+  return new Date(task.snoozedUntil).setUTCMilliseconds(0);
 }
 
 function listOneShotCandidates({ oneShotReminders, settings }: PlanInput): RequestCandidate[] {

@@ -276,3 +276,15 @@ test("after any sequence of edits, exactly the open tasks have requests", async 
 
   await fc.assert(property, { numRuns: 25 });
 });
+
+test("a request that comes due during a launch is not scheduled again", async () => {
+  const app = await startTestReminders();
+  const scheduleRequest = jest
+    .spyOn(app.notifications, "scheduleRequest")
+    .mockImplementationOnce(async () => jest.setSystemTime(new Date("2027-01-08T09:15")));
+
+  await relaunchTestReminders(app);
+
+  const fireTimesMs = scheduleRequest.mock.calls.map(([request]) => request.data.fireAtMs);
+  expect(fireTimesMs).not.toContain(Date.parse("2027-01-08T09:15"));
+});

@@ -88,6 +88,8 @@ export function createReconciler(core: AppCore, adapter: NotificationAdapter): R
     for (const request of plan) {
       const json = JSON.stringify(request);
       if (scheduledRequests.get(request.id) === json) continue;
+      // For a past trigger, iOS throws and Android cancels the alarm that is about to fire.
+      if (request.data.fireAtMs <= Date.now()) continue;
       try {
         await adapter.scheduleRequest(request);
         scheduledRequests.set(request.id, json);
