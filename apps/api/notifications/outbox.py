@@ -1,6 +1,6 @@
 """Writes outgoing messages in the caller's transaction, so that a commit never loses one."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -27,6 +27,21 @@ def enqueue_sms(*, phone: str, text: str, expires_at: datetime) -> None:
 
 def enqueue_push(*, user_id: UUID, payload: Mapping[str, object]) -> None:
     _enqueue_push_message(MessageKind.PUSH, user_id, payload)
+
+
+def enqueue_push_batch(*, pushes: Sequence[tuple[UUID, Mapping[str, object]]]) -> None:
+    """Write each `(user_id, payload)` of `pushes`, in one query."""
+    if settings.PUSH_GATEWAY is None:
+        return
+    expires_at = timezone.now() + PUSH_LIFETIME
+    OutgoingMessage.objects.bulk_create(
+        OutgoingMessage(
+            kind=MessageKind.PUSH, recipient=str(user_id), payload=payload, expires_at=expires_at
+        )
+        for user_id, payload in pushes
+    )
+    # MySQL does not return the ids of a bulk insert.
+    publish_on_commit(tasks.enqueue_due_messages.delay)
 
 
 def enqueue_push_registration(*, user_id: UUID, platform: str, token: str) -> None:

@@ -1,5 +1,7 @@
 """The share events that send a push."""
 
+from collections.abc import Sequence
+
 from django.db import models
 
 from accounts.models import User
@@ -29,14 +31,29 @@ PUSH_TITLES = {
 
 
 def enqueue_share_push(*, share: Share, event: ShareEvent, actor: User) -> None:
-    """Notify the participant other than `actor`. PushPayloadSerializer documents the payload."""
+    """Notify the participant other than `actor`."""
     outbox.enqueue_push(
-        user_id=share.recipient_id if actor.id == share.sender_id else share.sender_id,
-        payload={
-            "shareId": str(share.id),
-            "event": event.value,
-            "revision": share.revision,
-            "title": PUSH_TITLES[event].format(name=actor.display_name or "Someone"),
-            "body": share.title,
-        },
+        user_id=share.get_other_participant_id(actor),
+        payload=_build_payload(share, event, actor.display_name),
     )
+
+
+def enqueue_anonymous_pushes(*, shares: Sequence[Share], event: ShareEvent, actor: User) -> None:
+    """Notify the other participant of each share, without the name of `actor`."""
+    outbox.enqueue_push_batch(
+        pushes=[
+            (share.get_other_participant_id(actor), _build_payload(share, event, actor_name=""))
+            for share in shares
+        ]
+    )
+
+
+def _build_payload(share: Share, event: ShareEvent, actor_name: str) -> dict[str, object]:
+    """PushPayloadSerializer documents the fields."""
+    return {
+        "shareId": str(share.id),
+        "event": event.value,
+        "revision": share.revision,
+        "title": PUSH_TITLES[event].format(name=actor_name or "Someone"),
+        "body": share.title,
+    }

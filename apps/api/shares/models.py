@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import TypedDict
+from uuid import UUID
 
 from django.db import models
 from django.db.models import F, Q
@@ -73,6 +74,9 @@ class Share(models.Model):
     @property
     def recipient_name(self) -> str:
         return self.recipient.display_name
+
+    def get_other_participant_id(self, user: User) -> UUID:
+        return self.recipient_id if user.id == self.sender_id else self.sender_id
 
 
 class FeedEntry(models.Model):

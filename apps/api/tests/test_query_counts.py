@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -29,7 +31,10 @@ def count_queries(send_request, shares_per_source):
 
 
 @pytest.mark.parametrize("name", REQUESTS)
-def test_query_count_is_constant_in_the_number_of_shares(name):
+def test_query_count_is_constant_in_the_number_of_shares(monkeypatch, name):
+    # Tests run tasks eagerly, which would add the worker's queries for each push.
+    monkeypatch.setattr("notifications.delivery.deliver_message", Mock())
+
     assert count_queries(REQUESTS[name], 10) == count_queries(REQUESTS[name], 1) > 0
 
 

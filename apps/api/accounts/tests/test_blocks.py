@@ -2,7 +2,6 @@ import uuid
 
 import pytest
 
-from dev import inbox
 from tests.client import get_error
 from tests.factories import (
     block_user,
@@ -75,10 +74,12 @@ def test_block_declines_only_that_senders_pending_shares(sender, recipient, unre
     assert statuses == {"Pending": "declined", "Accepted": "accepted", "Other sender": "pending"}
 
 
-def test_block_sends_no_push(sender, recipient, share):
+def test_block_pushes_each_decline_without_the_name(sender, recipient, share):
+    send_share(sender, recipient)
+
     block_user(recipient, sender)
 
-    assert inbox.list_messages() == []
+    assert [push["title"] for push in list_pushes(sender)] == ["Someone declined your task"] * 2
 
 
 def test_blocked_sender_cannot_edit(sender, share_accepted_before_block):
@@ -97,6 +98,12 @@ def test_blocked_sender_cancels_without_a_push(sender, recipient, share_accepted
     response = update_share(sender, share_accepted_before_block, status="cancelled")
 
     assert response.json()["status"] == "cancelled"
+    assert list_pushes(recipient) == []
+
+
+def test_blocked_sender_is_deleted_without_a_push(sender, recipient, share_accepted_before_block):
+    sender.delete("/users/me")
+
     assert list_pushes(recipient) == []
 
 

@@ -18,6 +18,7 @@ from tests.factories import (
     send_share,
     update_share,
 )
+from tests.messages import list_pushes
 
 
 def dump_database():
@@ -42,6 +43,20 @@ def test_recipient_fetches_the_cancellation_of_a_deleted_senders_share(sender, r
 
     [fetched_share] = recipient.get("/shares", {"since": cursor}).json()["shares"]
     assert (fetched_share["status"], fetched_share["revision"]) == ("cancelled", 2)
+
+
+def test_deletion_pushes_the_cancellation_without_the_name(sender, recipient, share):
+    sender.delete("/users/me")
+
+    assert list_pushes(recipient) == [
+        {
+            "shareId": share["id"],
+            "event": "cancelled",
+            "revision": 2,
+            "title": "Someone cancelled a task",
+            "body": "Buy stamps",
+        }
+    ]
 
 
 def test_deletion_declines_received_open_shares(sender, recipient, share):

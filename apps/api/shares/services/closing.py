@@ -1,4 +1,4 @@
-"""Closes shares in bulk, after a block or an account deletion. Sends no pushes."""
+"""Closes shares in bulk, after a block or an account deletion."""
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
@@ -9,8 +9,9 @@ from django.db import transaction
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
-from accounts.models import User
+from accounts.models import Block, User
 from accounts.services.users import lock_users
+from shares.events import ShareEvent, enqueue_anonymous_pushes
 from shares.feed import append_to_feeds
 from shares.models import OPEN_STATUSES, Share, ShareStatus
 
@@ -30,23 +31,33 @@ def lock_open_share_participants(*, user: User) -> Iterator[Mapping[UUID, User]]
 
 def close_open_shares(*, user: User, locked_users: Mapping[UUID, User]) -> None:
     open_shares = _filter_open_shares(user)
-    _close_shares(open_shares.filter(sender=user), ShareStatus.CANCELLED, locked_users)
-    _close_shares(open_shares.filter(recipient=user), ShareStatus.DECLINED, locked_users)
+    _close_shares(open_shares.filter(sender=user), ShareStatus.CANCELLED, user, locked_users)
+    _close_shares(open_shares.filter(recipient=user), ShareStatus.DECLINED, user, locked_users)
 
 
 def decline_pending_shares(
     *, recipient: User, sender: User, locked_users: Mapping[UUID, User]
 ) -> None:
     pending = Share.objects.filter(sender=sender, recipient=recipient, status=ShareStatus.PENDING)
-    _close_shares(pending, ShareStatus.DECLINED, locked_users)
+    _close_shares(pending, ShareStatus.DECLINED, recipient, locked_users)
 
 
 def _close_shares(
-    queryset: QuerySet[Share], status: ShareStatus, locked_users: Mapping[UUID, User]
+    queryset: QuerySet[Share], status: ShareStatus, actor: User, locked_users: Mapping[UUID, User]
 ) -> None:
-    if shares := list(queryset):
-        queryset.update(status=status, revision=F("revision") + 1, updated_at=timezone.now())
-        append_to_feeds(shares=shares, locked_users=locked_users)
+    share_ids = list(queryset.values_list("id", flat=True))
+    if not share_ids:
+        return
+    shares = Share.objects.filter(id__in=share_ids)
+    shares.update(status=status, revision=F("revision") + 1, updated_at=timezone.now())
+    append_to_feeds(shares=list(shares), locked_users=locked_users)
+
+    blocker_ids = set(Block.objects.filter(blocked=actor).values_list("blocker_id", flat=True))
+    pushed_shares = [
+        share for share in shares if share.get_other_participant_id(actor) not in blocker_ids
+    ]
+    # A deletion erases the name, and the push for a block must be the same as for a deletion.
+    enqueue_anonymous_pushes(shares=pushed_shares, event=ShareEvent(status), actor=actor)
 
 
 def _filter_open_shares(user: User) -> QuerySet[Share]:
