@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from django.conf import settings
+from django.db import transaction
 from django.template.defaultfilters import pluralize
 from django.utils import timezone
 
@@ -59,8 +60,12 @@ def lock_quota(limit_name: str, *subject: object) -> Quota:
     return Quota(counter, max_count, window, unit)
 
 
+@transaction.atomic
 def purge_expired_counters() -> None:
-    RateLimitCounter.objects.filter(expires_at__lte=timezone.now()).delete()
+    expired_counters = RateLimitCounter.objects.filter(expires_at__lte=timezone.now())
+    # Waiting for a locked counter would deadlock with the request that is renewing it.
+    keys = list(expired_counters.select_for_update(skip_locked=True).values_list("key", flat=True))
+    RateLimitCounter.objects.filter(key__in=keys).delete()
 
 
 def _format_duration(seconds: float) -> str:
