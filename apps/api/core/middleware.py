@@ -8,6 +8,18 @@ from core.error_handlers import build_error_response
 from core.errors import ApiError, ErrorCode
 
 
+class NoStoreMiddleware:
+    """Keeps tokens and task text out of HTTP caches, such as the one that iOS writes to disk."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        response = self.get_response(request)
+        response.headers["Cache-Control"] = "no-store"
+        return response
+
+
 class RequestBodyMiddleware:
     """Refuses a body that is oversized or not UTF-8 before any view runs."""
 
