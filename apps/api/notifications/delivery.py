@@ -36,6 +36,10 @@ def deliver_message(*, message_id: int) -> None:
             _finish_message(message, MessageStatus.FAILED)
         else:
             _schedule_retry(message)
+    except Exception:
+        # A rollback would leave the message due, ahead of every other retry, until it expires.
+        logger.exception("Attempt %d of %s failed", message.attempt_count, message)
+        _schedule_retry(message)
     else:
         logger.info("Sent %s", message)
         _finish_message(message, MessageStatus.SENT)

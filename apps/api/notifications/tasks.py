@@ -1,4 +1,5 @@
 from celery import shared_task
+from django.conf import settings
 
 from notifications import delivery
 
@@ -12,7 +13,9 @@ def deliver_message(message_id: int) -> None:
 def enqueue_due_messages() -> None:
     """Enqueue the retries that are due, and the messages whose task Redis never delivered."""
     for message_id in delivery.list_due_message_ids():
-        deliver_message.delay(message_id)
+        # The next run enqueues what is still due. Without the expiry, a backlog for a relay that
+        # times out would occupy every worker and delay new sign-in codes past their lifetime.
+        deliver_message.apply_async((message_id,), expires=settings.OUTBOX_POLL_INTERVAL_SECONDS)
 
 
 @shared_task

@@ -53,6 +53,9 @@ RATE_LIMITS = {
 MAX_PENDING_SHARES_PER_RECIPIENT = 200
 SHARE_PAGE_SIZE = 100
 WEBSOCKET_AUTH_TIMEOUT_SECONDS = 10.0
+# Bounds how long a socket outlives its session when the revocation event is lost.
+WEBSOCKET_MAX_AGE_SECONDS = 3600.0
+OUTBOX_POLL_INTERVAL_SECONDS = 5
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
@@ -99,7 +102,7 @@ CELERY_BEAT_SCHEDULE = {
     # "expires" discards the runs that accumulate while no worker is consuming.
     task: {"task": task, "schedule": interval_seconds, "options": {"expires": interval_seconds}}
     for task, interval_seconds in {
-        "notifications.tasks.enqueue_due_messages": 5,
+        "notifications.tasks.enqueue_due_messages": OUTBOX_POLL_INTERVAL_SECONDS,
         "exports.tasks.enqueue_pending_exports": 60,
         "accounts.tasks.purge_expired_codes": 3600,
         "accounts.tasks.purge_expired_sessions": 3600,

@@ -1,4 +1,5 @@
 import hmac
+from unittest.mock import ANY, Mock
 
 import pytest
 from django.utils import timezone
@@ -108,6 +109,25 @@ def test_retry_delay_doubles_up_to_5_minutes(clock, webhook, sender, recipient):
         enqueue_due_messages()
 
     assert delays == [2, 4, 8, 16, 32, 64, 128, 256, 300, 300]
+
+
+def test_unexpected_gateway_exception_delays_the_retry(settings, clock, webhook):
+    settings.SMS_GATEWAY["OPTIONS"]["url"] = "http://127.0.0.1:invalid-port/"
+
+    post_code_request("+12025550143")
+
+    assert (OutgoingMessage.objects.get().next_attempt_at - timezone.now()).seconds == 2
+
+
+def test_retry_task_expires_at_the_next_scheduler_run(monkeypatch, clock, webhook):
+    webhook.failure_statuses.append(503)
+    post_code_request("+12025550143")
+    clock.shift(2)
+    monkeypatch.setattr(deliver_message, "apply_async", Mock())
+
+    enqueue_due_messages()
+
+    deliver_message.apply_async.assert_called_once_with(ANY, expires=5)
 
 
 @pytest.mark.django_db(transaction=True)
