@@ -5,7 +5,6 @@ from typing import Any
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
-from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import Session
@@ -36,9 +35,9 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
         if self.session is None:
             await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
             return
-        self._start_close_timer((self.session.expires_at - timezone.now()).total_seconds())
         await self.channel_layer.group_add(get_group_name(self.session.user_id), self.channel_name)
         await self._send_event(LiveEventType.READY)
+        self._start_close_timer(settings.WEBSOCKET_MAX_AGE_SECONDS)
 
     async def disconnect(self, code: int) -> None:
         self.close_timer.cancel()

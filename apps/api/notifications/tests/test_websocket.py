@@ -32,7 +32,7 @@ async def receive_close_code(socket):
     return (await socket.receive_output(TIMEOUT_SECONDS))["code"]
 
 
-async def test_recipient_is_told_of_a_new_share(socket, sender, recipient):
+async def test_recipient_receives_an_event_for_a_new_share(socket, sender, recipient):
     await authenticate_socket(socket, recipient)
 
     await database_sync_to_async(send_share)(sender, recipient)
@@ -40,7 +40,7 @@ async def test_recipient_is_told_of_a_new_share(socket, sender, recipient):
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "shares_changed"}
 
 
-async def test_sender_is_told_of_a_status_change(socket, sender, recipient, share):
+async def test_sender_receives_an_event_for_a_status_change(socket, sender, recipient, share):
     await authenticate_socket(socket, sender)
 
     await database_sync_to_async(update_share)(recipient, share, status="accepted")
@@ -48,7 +48,7 @@ async def test_sender_is_told_of_a_status_change(socket, sender, recipient, shar
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "shares_changed"}
 
 
-async def test_unrelated_user_is_told_nothing(socket, sender, recipient, unrelated_user):
+async def test_unrelated_user_receives_no_event(socket, sender, recipient, unrelated_user):
     await authenticate_socket(socket, unrelated_user)
 
     await database_sync_to_async(send_share)(sender, recipient)
@@ -56,7 +56,7 @@ async def test_unrelated_user_is_told_nothing(socket, sender, recipient, unrelat
     assert await socket.receive_nothing()
 
 
-async def test_unauthenticated_socket_is_told_nothing(socket, sender, recipient):
+async def test_unauthenticated_socket_receives_no_event(socket, sender, recipient):
     await database_sync_to_async(send_share)(sender, recipient)
 
     assert await socket.receive_nothing()
@@ -82,6 +82,20 @@ async def test_socket_without_a_token_times_out(settings):
     await socket.connect(TIMEOUT_SECONDS)
 
     assert await receive_close_code(socket) == 4408
+
+
+async def test_authenticated_socket_closes_at_its_maximum_age(settings, socket, recipient):
+    settings.WEBSOCKET_MAX_AGE_SECONDS = 0.01
+
+    await authenticate_socket(socket, recipient)
+
+    assert await receive_close_code(socket) == 4408
+
+
+async def test_handshake_at_an_unknown_path_is_refused():
+    is_connected, _ = await WebsocketCommunicator(application, "/WS").connect(TIMEOUT_SECONDS)
+
+    assert not is_connected
 
 
 async def test_revoking_the_session_closes_its_socket(socket, recipient, other_device):

@@ -26,7 +26,7 @@ def test_share_is_created_while_redis_is_down(stack, sender, recipient):
         assert list_shares(recipient) == [response.json()]
 
 
-def test_push_goes_out_after_redis_returns(stack, sender, recipient):
+def test_push_is_sent_after_redis_restarts(stack, sender, recipient):
     with stop_redis(stack):
         share = send_share(sender, recipient).json()
         # The scheduler must also recover from a run that failed during the outage.
@@ -37,7 +37,7 @@ def test_push_goes_out_after_redis_returns(stack, sender, recipient):
     assert [push["shareId"] for push in recipient.wait_for_pushes()] == [share["id"]]
 
 
-def test_open_socket_receives_events_after_redis_returns(stack, sender, recipient):
+def test_open_socket_receives_events_after_redis_restarts(stack, sender, recipient):
     with recipient.open_socket() as socket:
         with stop_redis(stack):
             share = send_share(sender, recipient).json()
