@@ -6,6 +6,9 @@ x-django: &django
     context: .
     dockerfile: apps/api/Dockerfile
   restart: unless-stopped
+  logging:
+    # Docker's default driver never rotates, and every poll writes an access log line.
+    driver: local
   environment:
     API_HOST: ${API_HOST:?}
     DJANGO_SECRET_KEY: ${DJANGO_SECRET_KEY:?}
@@ -84,7 +87,8 @@ services:
   mysql:
     image: mysql:8.4
     restart: unless-stopped
-    command: --character-set-server=utf8mb4 --innodb-buffer-pool-size=1G
+    # The binary log would keep sign-in codes and deleted accounts' data for 30 days.
+    command: --character-set-server=utf8mb4 --innodb-buffer-pool-size=1G --skip-log-bin
     environment:
       MYSQL_DATABASE: offhand
       MYSQL_USER: offhand
