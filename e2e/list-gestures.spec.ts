@@ -119,7 +119,7 @@ test("a drag that starts sideways does not become a swipe", async ({ page }) => 
   const list = await openList(page, COLLECTED);
   const touch = await list.startDrag("A", "A");
   await touch.moveBy({ dx: -170 });
-  await touch.moveBy({ dy: 66 });
+  await touch.moveBy({ dy: 72 });
   await touch.release();
   await expect(list.getTitles()).toHaveText(["B", "A", "C"]);
 });

@@ -68,7 +68,7 @@ test("row gestures", async ({ page }) => {
   await rightSwipe.cancel();
 
   const drag = await list.startDrag("Plan the Lisbon trip", "Buy stamps");
-  await drag.moveBy({ dy: 14 });
+  await drag.moveBy({ dy: 8 });
   await captureState(page, "list-dragging");
   await drag.release();
   await expect(list.getTitles("collected").first()).toHaveText("Plan the Lisbon trip");

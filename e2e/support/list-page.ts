@@ -7,6 +7,8 @@ export type Section = "collected" | "processed" | "delegated" | "done";
 export type SwipeActionLabel = "Done" | "Defer" | "Schedule" | "Delegate";
 
 const EDGE_MARGIN_PX = 30;
+/** A dragged row starts to follow the finger only past Chromium's touch slop. */
+const DRAG_ACTIVATION_PX = 16;
 
 type Box = { x: number; y: number; width: number; height: number };
 
@@ -118,12 +120,15 @@ export class ListPage {
 
   /** Long-presses a row and moves it onto the row of `targetTitle`. */
   async startDrag(title: string, targetTitle: string): Promise<ActiveTouch> {
-    await getSettledBox(this.getRow(title));
+    // A row that is still closing after a swipe covers its title, and takes no long press.
+    await getSettledBox(this.getRow(title).getByTestId("task-title"));
     const target = await getCenter(this.getRow(targetTitle));
     const origin = await getCenter(this.getRow(title));
     const touch = await startTouch(this.page, origin);
     await touch.holdStill();
-    await touch.moveBy({ dy: target.y - origin.y });
+    const dy = target.y - origin.y;
+    await touch.moveBy({ dy: Math.sign(dy) * DRAG_ACTIVATION_PX });
+    await touch.moveBy({ dy });
     return touch;
   }
 
