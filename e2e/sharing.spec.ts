@@ -1,4 +1,5 @@
 import { expect } from "./support/fixtures";
+import { readNotificationState } from "./support/notifications";
 import {
   chooseRecipient,
   createUniqueEmail,
@@ -17,6 +18,10 @@ const TITLE = "Book the venue";
 
 async function answerNotification(recipient: Participant, answer: "Accept" | "Decline") {
   await getButton(getNotification(recipient, "Alex sent you a task"), answer).tap();
+}
+
+async function listScheduledNotifications({ page }: Participant) {
+  return (await readNotificationState(page)).pending;
 }
 
 test("a task delegated offline reaches the recipient once the connection returns", async ({
@@ -54,7 +59,7 @@ test("the sender sees a task accepted and then done", async ({ alex, maya }) => 
   await expect(alex.list.getRow(TITLE)).toContainText("Accepted");
 
   await maya.list.completeTask(TITLE);
-  await expect(maya.list.undoButton).toBeVisible();
+  await expect(maya.list.getTitles("done")).toHaveText([TITLE]);
   await maya.page.clock.fastForward(5000);
   await expect(getNotification(alex, "Maya finished your task")).toBeVisible();
   await expect(alex.list.getRows("delegated")).toContainText("Done");
@@ -169,12 +174,12 @@ test.describe("with a reminder at 10:00", () => {
   test("the reminder fires for the recipient and not for the sender", async ({ alex, maya }) => {
     await delegateTask(alex, TITLE, maya);
     await dismissNotification(maya, "Alex sent you a task");
+    await expect.poll(() => listScheduledNotifications(maya)).toHaveLength(1);
 
-    await alex.page.clock.fastForward("20:00");
-    await maya.page.clock.fastForward("20:00");
+    await maya.page.clock.setSystemTime("2027-01-08T10:00:00-05:00");
 
     await expect(getNotification(maya, "Reminder from Alex")).toContainText(TITLE);
-    await expect(getNotification(alex, TITLE)).toBeHidden();
+    await expect.poll(() => listScheduledNotifications(alex)).toEqual([]);
   });
 });
 

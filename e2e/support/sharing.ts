@@ -7,6 +7,7 @@ import type { Schemas } from "@/api/types";
 import { API_URL } from "./environment";
 import { test as baseTest, expect, openApp, type Seed } from "./fixtures";
 import { ListPage } from "./list-page";
+import { getNotifications } from "./notifications";
 
 type CapturedMessage = { channel: string; body: string };
 
@@ -67,7 +68,7 @@ export function getButton(parent: Page | Locator, name: string): Locator {
 }
 
 export function getNotification({ page }: Participant, text: string): Locator {
-  return page.getByTestId("notification").filter({ hasText: text });
+  return getNotifications(page).filter({ hasText: text });
 }
 
 /** Waits for a notification and closes it, because it covers the top of the screen. */
