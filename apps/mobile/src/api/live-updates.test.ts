@@ -51,3 +51,14 @@ test("unsubscribing cancels a scheduled reconnection", () => {
 
   expect(openSocket).toHaveBeenCalledTimes(1);
 });
+
+test("a socket that connects after unsubscribing is closed without a token", async () => {
+  const { socket, unsubscribe } = setUpSubscription();
+  unsubscribe();
+  socket.close.mockClear();
+
+  await socket.onopen();
+
+  expect(socket.close).toHaveBeenCalled();
+  expect(socket.send).not.toHaveBeenCalled();
+});

@@ -45,6 +45,8 @@ export function subscribeToLiveUpdates(
 
   return () => {
     clearTimeout(retryTimer);
+    // On Android, `close` does nothing while the socket is connecting.
+    currentSocket.onopen = () => currentSocket.close();
     currentSocket.onmessage = null;
     currentSocket.onclose = null;
     currentSocket.close();
