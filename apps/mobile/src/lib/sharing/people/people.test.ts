@@ -57,6 +57,41 @@ test("a typed address resolves to the stored person and keeps their other fields
   expect(person).toEqual({ ...maya, updatedAt: NOW.toISOString() });
 });
 
+test("two contacts with one home number are two people", () => {
+  const homeNumber = "+12025550143";
+  const maya = resolvePerson(
+    { displayName: "Maya", contactRef: "1", identifiers: [homeNumber, "maya@example.com"] },
+    new Map(),
+    NOW,
+  );
+
+  const ben = resolvePerson(
+    { displayName: "Ben", contactRef: "2", identifiers: [homeNumber] },
+    indexById([maya]),
+    NOW,
+  );
+
+  expect(ben.id).not.toBe(maya.id);
+  expect(ben.email).toBeNull();
+});
+
+test("a contact resolves to the person that another device's address book created", () => {
+  const maya = buildPerson({
+    id: "maya",
+    displayName: "Maya",
+    contactRef: "1",
+    email: "maya@example.com",
+  });
+
+  const person = resolvePerson(
+    { displayName: "Maya", contactRef: "2", identifiers: ["maya@example.com"] },
+    indexById([maya]),
+    NOW,
+  );
+
+  expect(person.id).toBe(maya.id);
+});
+
 test("the person with the latest delegated task is the most recent", () => {
   const people = indexById([
     buildPerson({ id: "jonas", displayName: "Jonas", updatedAt: "2027-01-05T00:00:00.000Z" }),

@@ -34,9 +34,17 @@ export function resolvePerson(
   people: ReadonlyMap<string, Person>,
   now: Date,
 ): Person {
-  const storedPerson = [...people.values()].find((person) =>
-    toRecipient(person).identifiers.some((identifier) => identifiers.includes(identifier)),
+  const storedPerson = [...people.values()].find(
+    (person) =>
+      !isOtherContact(person) &&
+      toRecipient(person).identifiers.some((identifier) => identifiers.includes(identifier)),
   );
+
+  // Contacts can share a home or office number. `contactRef` alone differs between devices.
+  function isOtherContact(person: Person): boolean {
+    if (contactRef === null || person.contactRef === null) return false;
+    return person.contactRef !== contactRef && person.displayName !== displayName;
+  }
 
   function selectIdentifier(
     stored: string | null | undefined,
@@ -47,7 +55,7 @@ export function resolvePerson(
 
   return {
     // Derived, so that choosing someone on two devices gives one person.
-    id: storedPerson?.id ?? deriveId("person", identifiers[0] ?? displayName),
+    id: storedPerson?.id ?? deriveId("person", displayName, identifiers[0] ?? ""),
     updatedAt: now.toISOString(),
     displayName: displayName || storedPerson?.displayName || (identifiers[0] ?? ""),
     contactRef: contactRef ?? storedPerson?.contactRef ?? null,
