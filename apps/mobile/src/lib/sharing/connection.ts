@@ -13,7 +13,7 @@ export const POLL_INTERVAL_MS = 30_000;
 // Combines keystrokes into one request, and lets an action register its Undo before the send.
 export const SEND_DELAY_MS = 200;
 
-export type Connection = RequestScheduler & { accountId: string; close(): void };
+export type Connection = Omit<RequestScheduler, "retryNow"> & { accountId: string; close(): void };
 
 /** Decides when a signed-in account fetches and sends. */
 export function openConnection(context: SharingContext, accountId: string): Connection {
@@ -46,10 +46,15 @@ export function openConnection(context: SharingContext, accountId: string): Conn
     closeSocket = undefined;
   }
 
+  // Without live updates the cache can be stale, and Accept would reopen a share that is done.
+  function flushQueue(): Promise<void> {
+    return closeSocket ? scheduler.flushQueue() : scheduler.retryNow();
+  }
+
   function scheduleSend(): void {
     sendTimer ??= setTimeout(() => {
       sendTimer = undefined;
-      void scheduler.flushQueue();
+      void flushQueue();
     }, SEND_DELAY_MS);
   }
 
@@ -65,8 +70,9 @@ export function openConnection(context: SharingContext, accountId: string): Conn
   startUpdates();
 
   return {
-    ...scheduler,
     accountId,
+    refreshShares: scheduler.refreshShares,
+    flushQueue,
     close() {
       controller.abort();
       clearTimeout(sendTimer);

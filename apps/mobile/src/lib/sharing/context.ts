@@ -27,7 +27,7 @@ export type SharingContext = AppCore &
     queue: OutgoingQueue;
     /** The current account's shares as the server last reported them. */
     shareCache: RecordStore<Share>;
-    /** Sent shares whose task was taken back or reassigned. A deletion leaves a tombstone instead. */
+    /** Sent shares whose task was deleted, taken back or reassigned. */
     revokedShares: RecordStore<z.infer<typeof revokedShareSchema>>;
     /** `cursor` is `null` until the first fetch after sign-in. */
     feed: StoreApi<{ cursor: string | null }>;

@@ -64,7 +64,8 @@ export function createInbox(context: SharingContext): Inbox {
   function acceptShare(shareId: string): void {
     const share = findShare(shareId);
     if (!share) return;
-    tasks.commitEdit({ tasks: [assignSortIndex(tasks, createReceivedTask(share, new Date()))] });
+    const task = createReceivedTask(share, new Date());
+    tasks.commitRecords({ tasks: [assignSortIndex(tasks, task)] }, "user");
   }
 
   function declineShare(shareId: string): void {

@@ -26,6 +26,8 @@ export function createReceivedTask(share: Share, now: Date): SharedTask {
   const task = createTask({ id: getReceivedTaskId(share.id), title: share.title }, now);
   return {
     ...applyContent(task, share, CONTENT_FIELDS),
+    // Another device may have accepted the share earlier. Its edits and its deletion must win.
+    updatedAt: share.createdAt,
     remoteShareId: share.id,
     share: {
       id: share.id,
@@ -52,7 +54,8 @@ export function mergeShare(
   unconfirmedStatuses: readonly Share["status"][] = [],
 ): Task[] {
   if (task.share.role === "sender") return [mergeSentShare(task, share)];
-  if (share.revision <= task.share.revision) return [task];
+  if (share.revision < task.share.revision) return [task];
+  if (share.revision === task.share.revision) return [mergeReceivedContent(task, share)];
 
   const previousStatus = task.share.status;
   const isStatusNew =
@@ -62,11 +65,8 @@ export function mergeShare(
   if (isStatusNew && previousStatus === "done" && share.status === "accepted") {
     merged = { ...restoreTask({ ...merged, occurrenceOf: null }, task.id), share: merged.share };
   }
-  // A completed task keeps its old content state, so it receives the edits when it is reopened.
-  if (!isOpen(merged)) return [merged];
-
   merged = mergeReceivedContent(convertToCurrentZone(merged), share);
-  return isStatusNew && share.status === "done"
+  return isStatusNew && share.status === "done" && isOpen(merged)
     ? completeTask(merged, new Date(share.updatedAt))
     : [merged];
 }
@@ -87,8 +87,11 @@ function mergeSentShare(task: SharedTask, share: Share): Task {
 
 function mergeReceivedContent(task: SharedTask, share: Share): SharedTask {
   const { content } = task.share;
+  const fields = content ? diffContent(content, share) : CONTENT_FIELDS;
+  // A completed task keeps its old content state, so it receives the edits when it is reopened.
+  if (!isOpen(task) || fields.length === 0) return task;
   return {
-    ...applyContent(task, share, content ? diffContent(content, share) : CONTENT_FIELDS),
+    ...applyContent(task, share, fields),
     share: { ...task.share, ...getContentState(share) },
   };
 }

@@ -128,6 +128,21 @@ test("a task accepted, completed and cleared offline is reported without loading
   });
 });
 
+test("a task that was reported done from the archive reopens when it is restored", async () => {
+  const { server, recipient, receivedTaskId } = await setUpAcceptedShare();
+  recipient.taskActions.completeTask(receivedTaskId);
+  recipient.taskActions.archiveDoneTasks();
+  const relaunched = await relaunchDevice(recipient);
+  await deliverUpdates();
+  await relaunched.tasks.loadArchive();
+
+  relaunched.taskActions.restoreTask(receivedTaskId);
+  await deliverUpdates();
+
+  expect(relaunched.tasks.getTask(receivedTaskId)?.state).toBe("collected");
+  expect(getOnlyShare(server).status).toBe("accepted");
+});
+
 test("a cancelled share leaves the Inbox and the notification center", async () => {
   const { sender, recipient, sentTaskId } = await setUpPendingShare();
 
@@ -153,9 +168,12 @@ test("a task accepted after its cancellation stays, marked as cancelled", async 
   expect(countQueueEntries(recipient)).toBe(0);
 });
 
-test("Undo of a deletion applies the changes that arrived meanwhile", async () => {
+test.each([
+  ["delete", "deleteTask"],
+  ["complete", "completeTask"],
+] as const)("Undo of %s applies the changes that arrived meanwhile", async (kind, action) => {
   const { sender, recipient, sentTaskId, receivedTaskId } = await setUpAcceptedShare();
-  recipient.undo.offerUndo("delete", recipient.taskActions.deleteTask(receivedTaskId));
+  recipient.undo.offerUndo(kind, recipient.taskActions[action](receivedTaskId));
   sender.taskActions.renameTask(sentTaskId, "Book the hall");
   await deliverUpdates(recipient);
 

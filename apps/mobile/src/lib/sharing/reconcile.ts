@@ -1,7 +1,8 @@
-import type { Commit } from "../tasks/commit";
+import type { Commit, CommitOrigin } from "../tasks/commit";
 import { isShared, type SharedTask } from "../tasks/delegation";
 import type { Task } from "../tasks/model";
 import { isOpen } from "../tasks/queries";
+import { isShareOpen } from "../tasks/share-state";
 import type { SharingContext } from "./context";
 import { mergeShare } from "./merge-share";
 import { planCancellation, planRecipientWrites, planWrites } from "./queue/plan-writes";
@@ -16,8 +17,12 @@ import {
 import { assignSortIndex, getShareKey } from "./shared-tasks";
 
 /** Applies the cached shares to `sharedTasks`, then queues whatever the server still lacks. */
-export function reconcileTasks(context: SharingContext, sharedTasks: readonly SharedTask[]): void {
-  const { tasks } = context;
+export function reconcileTasks(
+  context: SharingContext,
+  sharedTasks: readonly SharedTask[],
+  editedFieldsByTaskId?: ReadonlyMap<string, readonly ContentField[]>,
+): void {
+  const { tasks, queue } = context;
   const mergedTasks = sharedTasks.flatMap((task) => mergeCachedShare(context, task));
   const changedTasks = mergedTasks.filter((task) => task !== tasks.getTask(task.id));
   tasks.commitEdit({ tasks: changedTasks.map((task) => assignSortIndex(tasks, task)) }, "share");
@@ -27,7 +32,8 @@ export function reconcileTasks(context: SharingContext, sharedTasks: readonly Sh
     sharedTasks.filter(({ share }) => share.status === "done").map(({ id }) => id),
   );
   for (const task of mergedTasks.filter(isShared)) {
-    queueTaskWrites(context, task, doneTaskIds.has(task.id) ? CONTENT_FIELDS : []);
+    const fields = doneTaskIds.has(task.id) ? CONTENT_FIELDS : editedFieldsByTaskId?.get(task.id);
+    queue.setWrites(task.share, planWrites(task, queue.getEntry(task.share), fields ?? []));
   }
 }
 
@@ -53,25 +59,38 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
   const sharedTasks = changes.map(({ id }) => context.tasks.getTask(id)).filter(isShared);
   // A share can move between tasks: a repeating task passes it to its done copy.
   const attachedKeys = new Set(sharedTasks.map(({ share }) => getShareKey(share)));
+  const editedFieldsByTaskId = new Map<string, ContentField[]>();
 
-  for (const { before, after } of changes) {
+  for (const { id, before, after } of changes) {
     if (!isShared(before)) continue;
     if (!attachedKeys.has(getShareKey(before.share))) {
       queueDetachment(context, before, after);
-    } else if (origin !== "sync" && isShared(after) && after.share.id === before.share.id) {
-      // A synced edit is sent by the device that made it. This copy could be out of date.
-      queueTaskWrites(context, after, diffContent(toShareContent(before), toShareContent(after)));
+    } else if (before.share.role === "recipient") {
+      if (origin === "user" && before.state === "archived") queueRestoration(context, before);
+    } else if (isShared(after) && after.share.id === before.share.id) {
+      editedFieldsByTaskId.set(id, listEditedFields(before, after, origin));
     }
   }
-  reconcileTasks(context, sharedTasks);
+  reconcileTasks(context, sharedTasks, editedFieldsByTaskId);
 }
 
-function queueTaskWrites(
-  { queue }: SharingContext,
-  task: SharedTask,
-  editedFields: readonly ContentField[],
-): void {
-  queue.setWrites(task.share, planWrites(task, queue.getEntry(task.share), editedFields));
+/**
+ * A synced edit is sent too, because the device that made it may be signed out. It is omitted where
+ * the share already differs from `before`: the share's value can then be the later one.
+ */
+function listEditedFields(before: SharedTask, after: Task, origin: CommitOrigin): ContentField[] {
+  const previousContent = toShareContent(before);
+  const editedFields = diffContent(previousContent, toShareContent(after));
+  if (origin !== "sync" || !before.share.content) return editedFields;
+  const supersededFields = diffContent(previousContent, before.share.content);
+  return editedFields.filter((field) => !supersededFields.includes(field));
+}
+
+/** A task in the unloaded archive misses the response to its own completion. */
+function queueRestoration({ queue }: SharingContext, { share }: SharedTask): void {
+  if (!isShareOpen(share.status)) return;
+  queue.setWrites(share, [{ type: "status", status: "accepted" }]);
+  queue.markUnconfirmed(share, { type: "status", status: "done" });
 }
 
 /** Closes the share of a task that was deleted, taken back or given to someone else. */
@@ -80,7 +99,7 @@ function queueDetachment(context: SharingContext, before: SharedTask, after: Tas
   const { share, completionCount } = before;
   if (share.role === "sender") {
     // A done share cannot be cancelled now, but must be if its recipient reopens it.
-    if (after) revokedShares.putRecords([{ id: share.id, revokedAt: new Date().toISOString() }]);
+    revokedShares.putRecords([{ id: share.id, revokedAt: new Date().toISOString() }]);
     queue.setWrites(share, planCancellation(share.status));
     return;
   }

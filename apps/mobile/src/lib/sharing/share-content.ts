@@ -33,12 +33,23 @@ export function toShareContent(task: Task): ShareContent {
   };
 }
 
-function toRemoteDueAt({ dueAt, hasTime }: Task): Instant | null {
-  if (dueAt === null) return null;
-  return hasTime ? parseLocalDateTime(dueAt).toISOString() : `${getDatePart(dueAt)}T00:00:00.000Z`;
+function toRemoteDueAt(task: Task): Instant | null {
+  if (task.dueAt === null) return null;
+  if (!task.hasTime) return `${getDatePart(task.dueAt)}T00:00:00.000Z`;
+  return getSharedInstant(task) ?? parseLocalDateTime(task.dueAt).toISOString();
 }
 
-export function toLocalDueAt({ dueAt, hasTime }: ShareContent): LocalDateTime | null {
+/** The instant of an unedited shared time. Its `dueAt` may be from another time zone. */
+function getSharedInstant({ dueAt, hasTime, share }: Task): Instant | null {
+  return hasTime && share?.content?.hasTime && dueAt === share.localDueAt
+    ? share.content.dueAt
+    : null;
+}
+
+export function toLocalDueAt({
+  dueAt,
+  hasTime,
+}: Pick<ShareContent, "dueAt" | "hasTime">): LocalDateTime | null {
   if (dueAt === null) return null;
   if (!hasTime) return joinDateTime(getDatePart(dueAt));
   return toLocalDateTime(new Date(Math.min(Date.parse(dueAt), MAX_DUE_AT_MS)));
@@ -66,10 +77,8 @@ export function pickContent(
 
 /** Keeps an unedited shared time at its instant after the device's time zone has changed. */
 export function convertToCurrentZone(task: SharedTask): SharedTask {
-  const { content, localDueAt } = task.share;
-  if (!content?.hasTime || !isOpen(task) || !task.hasTime || task.dueAt !== localDueAt) return task;
-  const dueAt = toLocalDueAt(content);
-  if (dueAt === null || dueAt === localDueAt) return task;
+  const dueAt = toLocalDueAt({ dueAt: getSharedInstant(task), hasTime: true });
+  if (!isOpen(task) || dueAt === null || dueAt === task.dueAt) return task;
   return {
     ...setDueAt(task, dueAt, true),
     state: task.state,

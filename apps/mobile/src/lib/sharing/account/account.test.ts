@@ -5,8 +5,10 @@ import {
   delegateNewTask,
   deliverUpdates,
   getOnlyShare,
+  limitToShareWrites,
   listInboxTitles,
   listRequestBodies,
+  loseResponse,
   relaunchDevice,
   setUpAcceptedShare,
   setUpParticipants,
@@ -171,6 +173,21 @@ test.each([
     expect(listActiveTitles(relaunched)).toEqual([]);
   },
 );
+
+test("a share whose creation was unanswered at sign-out is cancelled if its task is deleted", async () => {
+  const { server, sender } = await setUpParticipants();
+  sender.network.fault = limitToShareWrites(loseResponse);
+  const taskId = delegateNewTask(sender, MAYA);
+  await deliverUpdates();
+  await sender.sharing.account.signOut();
+  sender.network.fault = null;
+
+  sender.taskActions.deleteTask(taskId);
+  await sender.sharing.account.signIn(ALEX.email, VALID_CODE);
+  await deliverUpdates(sender);
+
+  expect(getOnlyShare(server).status).toBe("cancelled");
+});
 
 test("a task taken back under another account is cancelled only once its own account returns", async () => {
   const { server, sender, sentTaskId } = await setUpPendingShare();

@@ -65,7 +65,6 @@ function reconcileUntrackedReceivedShare({ tasks, queue }: SharingContext, share
     const ref = { id: share.id, accountId: share.toUserId };
     queue.setWrites(ref, planRecipientWrites(share.status, "declined"));
   } else if (share.status === "accepted") {
-    // Stamped with the share's creation time, so that any version from another device wins.
     const task = createReceivedTask(share, new Date(share.createdAt));
     tasks.commitRecords({ tasks: [assignSortIndex(tasks, task)] }, "share");
   }

@@ -69,11 +69,13 @@ async function loadRelatedTasks(
 
 /**
  * A missing task may exist on another device. A task older than a tombstone may have been deleted
- * there, and changing it before the sync would bring it back.
+ * there, and so may a done copy. Saving either before the sync would bring it back.
  */
 function needsSync(share: Share, task: Task | undefined, accountId: string): boolean {
-  if (task) return Date.now() - Date.parse(task.updatedAt) > TOMBSTONE_LIFETIME_MS;
-  return share.toUserId === accountId && share.status === "accepted";
+  const isReceived = share.toUserId === accountId;
+  if (!task) return isReceived && share.status === "accepted";
+  const createsDoneCopy = isReceived && share.status === "done" && task.repeatRule !== null;
+  return createsDoneCopy || Date.now() - Date.parse(task.updatedAt) > TOMBSTONE_LIFETIME_MS;
 }
 
 /**
