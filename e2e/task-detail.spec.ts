@@ -1,4 +1,7 @@
+import type { Page } from "@playwright/test";
+
 import { expect, openApp, relaunchApp, test } from "./support/fixtures";
+import { ListPage } from "./support/list-page";
 
 const path = "/task/trip";
 const task = { id: "trip", title: "Plan the trip" };
@@ -60,4 +63,28 @@ test("deleting returns to the List, where Undo brings the task back", async ({ p
 
   await expect(page.getByRole("tab", { name: "List", selected: true })).toBeVisible();
   await expect(page.getByText("Plan the trip", { exact: true })).toBeVisible();
+});
+
+const OVERLONG_SUBTASK = "Pack ".repeat(50);
+
+async function leaveOverlongSubtask(page: Page): Promise<void> {
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await page.getByRole("textbox", { name: "Add subtask" }).fill(OVERLONG_SUBTASK);
+  await page.getByRole("button", { name: "Back" }).tap();
+}
+
+test("Keep editing returns to text that was too long to save", async ({ page }) => {
+  await leaveOverlongSubtask(page);
+  await page.getByRole("button", { name: "Keep editing" }).tap();
+
+  await expect(page.getByRole("alertdialog")).toBeHidden();
+  await expect(page.getByRole("textbox", { name: "Add subtask" })).toHaveValue(OVERLONG_SUBTASK);
+});
+
+test("Discard drops text that was too long to save", async ({ page }) => {
+  await leaveOverlongSubtask(page);
+  await page.getByRole("button", { name: "Discard" }).tap();
+  await new ListPage(page).openDetail(task.title);
+
+  await expect(page.getByRole("textbox", { name: "Add subtask" })).toHaveValue("");
 });

@@ -18,6 +18,8 @@ export const SubtaskRow = memo(function SubtaskRow({
 }: SubtaskRowProps): ReactElement {
   const { taskActions } = useRuntime();
   const title = useTextDraft({
+    taskId,
+    fieldId: subtask.id,
     savedText: subtask.title,
     saveText: (text, initialText) =>
       taskActions.updateSubtask(taskId, subtask.id, { title: text.trim() || initialText }),

@@ -38,6 +38,8 @@ function AddSubtaskRow({ taskId }: { taskId: string }): ReactElement {
   const { taskActions } = useRuntime();
   const inputRef = useRef<TextInputHandle>(null);
   const draft = useTextDraft({
+    taskId,
+    fieldId: "new-subtask",
     savedText: "",
     saveText: (text) => taskActions.addSubtask(taskId, text),
     canAutosave: () => false,

@@ -4,7 +4,10 @@ import { router } from "expo-router";
 import { emitAppState } from "../../../test/app-state";
 import type { TaskSeed } from "../../../test/factories";
 import { renderWithRuntime } from "../../../test/render-app";
+import { refusedDraftStore } from "./refused-drafts";
 import { TaskDetail } from "./TaskDetail";
+
+beforeEach(() => refusedDraftStore.setState({ drafts: [] }));
 
 async function renderDetail(task: TaskSeed = {}) {
   const onClose = jest.fn();
@@ -112,6 +115,17 @@ test("an over-long subtask is refused with its limit and stays in the field", as
   expect(screen.getByText("A subtask can have up to 200 characters.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Add subtask")).toHaveDisplayValue("a".repeat(201));
 });
+
+test.each(["Note", "Subtask title", "Add subtask"])(
+  "over-long text in %s returns after another task was selected",
+  async (label) => {
+    const { onClose } = await renderDetail({ subtasks: [{ title: "Book flights" }] });
+    typeText(label, "a".repeat(10_001));
+    screen.rerender(<TaskDetail onClose={onClose} taskId="other-task" />);
+    screen.rerender(<TaskDetail onClose={onClose} taskId="task" />);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue("a".repeat(10_001));
+  },
+);
 
 test("a subtask can be renamed", async () => {
   const { getTask } = await renderDetail({ subtasks: [{ title: "Book flights" }] });

@@ -19,6 +19,8 @@ const LONG_TITLE_MESSAGE = `A title can have up to ${MAX_TITLE_LENGTH} character
 export function TitleCard({ task }: { task: Task }): ReactElement {
   const { taskActions } = useRuntime();
   const title = useTextDraft({
+    taskId: task.id,
+    fieldId: "title",
     savedText: task.title,
     // Deleting letter by letter has autosaved a remnant, so an empty title restores `initialText`.
     saveText: (text, initialText) => taskActions.renameTask(task.id, text.trim() || initialText),
@@ -26,6 +28,8 @@ export function TitleCard({ task }: { task: Task }): ReactElement {
     canAutosave: (text) => !exceedsLength(text, MAX_TITLE_LENGTH),
   });
   const note = useTextDraft({
+    taskId: task.id,
+    fieldId: "note",
     savedText: task.note ?? "",
     saveText: (text) => taskActions.updateTask(task.id, { note: text.trim() ? text : null }),
   });

@@ -3,10 +3,15 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { subscribeToBackground } from "@/lib/app-state";
 import { LimitError } from "@/lib/tasks/limits";
 
+import { addRefusedDraft, findRefusedDraft, removeRefusedDrafts } from "./refused-drafts";
+
 // One commit per keystroke would rewrite a storage partition and replan reminders each time.
 const AUTOSAVE_DELAY_MS = 400;
 
 type TextDraftOptions = {
+  taskId: string;
+  /** Unique among the fields of one task. */
+  fieldId: string;
   savedText: string;
   /** `initialText` is `savedText` from before this edit. May throw `LimitError`. */
   saveText: (text: string, initialText: string) => void;
@@ -22,20 +27,33 @@ type TextDraft = {
   finishEditing: () => void;
 };
 
-/** Saves typed text after a pause, on `finishEditing`, on backgrounding and on unmount. */
-export function useTextDraft({ savedText, saveText, canAutosave }: TextDraftOptions): TextDraft {
-  const [draftText, setDraftText] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
+/**
+ * Saves typed text after a pause, on `finishEditing`, on backgrounding and on unmount. Text that a
+ * limit refuses on unmount returns to the field when it mounts again.
+ */
+export function useTextDraft({
+  taskId,
+  fieldId,
+  savedText,
+  saveText,
+  canAutosave,
+}: TextDraftOptions): TextDraft {
+  const [restoredDraft] = useState(() => findRefusedDraft(taskId, fieldId));
+  const [draftText, setDraftText] = useState(restoredDraft?.text ?? null);
+  const [error, setError] = useState(restoredDraft?.error ?? null);
   // A ref, because blur, backgrounding and unmount can coincide and must save only once.
-  const pendingEdit = useRef<{ text: string; initialText: string } | null>(null);
+  const pendingEdit = useRef(
+    restoredDraft ? { text: restoredDraft.text, initialText: savedText } : null,
+  );
   const autosaveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function savePendingEdit(): boolean {
+  /** Returns the message of the limit that refused the edit, or `null`. */
+  function savePendingEdit(): string | null {
     clearTimeout(autosaveTimer.current);
     const edit = pendingEdit.current;
     const limitMessage = edit && catchLimitError(() => saveText(edit.text, edit.initialText));
     setError(limitMessage);
-    return limitMessage === null;
+    return limitMessage;
   }
 
   function changeText(text: string): void {
@@ -48,19 +66,24 @@ export function useTextDraft({ savedText, saveText, canAutosave }: TextDraftOpti
   }
 
   function finishEditing(): void {
-    if (!savePendingEdit()) return;
+    if (savePendingEdit() !== null) return;
     pendingEdit.current = null;
     setDraftText(null);
   }
 
-  const finishEditingFromEffect = useEffectEvent(finishEditing);
+  const saveOnBackground = useEffectEvent(finishEditing);
+  useEffect(() => subscribeToBackground(() => saveOnBackground()), []);
+
+  const saveOnUnmount = useEffectEvent(() => {
+    const limitMessage = savePendingEdit();
+    if (pendingEdit.current && limitMessage)
+      addRefusedDraft({ taskId, fieldId, text: pendingEdit.current.text, error: limitMessage });
+    pendingEdit.current = null;
+  });
   useEffect(() => {
-    const unsubscribe = subscribeToBackground(() => finishEditingFromEffect());
-    return () => {
-      unsubscribe();
-      finishEditingFromEffect();
-    };
-  }, []);
+    if (restoredDraft) removeRefusedDrafts(restoredDraft.taskId);
+    return () => saveOnUnmount();
+  }, [restoredDraft]);
 
   return { text: draftText ?? savedText, error, changeText, finishEditing };
 }
