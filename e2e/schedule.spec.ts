@@ -123,3 +123,20 @@ test("on a small phone a drag scrolls the sheet back to its presets", async ({ p
 
   await expect(getButton(page, "+1 week, Jan 15")).toBeInViewport();
 });
+
+test("a day is a full touch target at 320 pt", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { path: FORM_PATH, seed });
+
+  const box = await page.getByRole("radio", { name: "Monday, January 11" }).boundingBox();
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});
+
+test("a weekday is a full touch target at 320 pt", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { path: "/repeat?taskId=stamps", seed });
+  await page.getByRole("radio", { name: "Weekly" }).tap();
+
+  const box = await page.getByRole("checkbox", { name: "Monday" }).boundingBox();
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SelectableCircle } from "@/components/SelectableCircle";
 import { formatDate } from "@/lib/dates/format";
 import { addToDate, type LocalDate } from "@/lib/dates/local-date";
+
+import { WeekRow } from "./WeekRow";
 
 const DAY_COUNT = 7;
 
@@ -16,7 +18,7 @@ type DayStripProps = {
 export function DayStrip({ today, selectedDate, onSelect }: DayStripProps): ReactElement {
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addToDate(today, index, "day"));
   return (
-    <View aria-label="Next 7 days" role="radiogroup" style={styles.strip}>
+    <WeekRow aria-label="Next 7 days" role="radiogroup">
       {dates.map((date) => (
         <SelectableCircle
           caption={date === today ? "Today" : formatDate(date, "shortWeekday")}
@@ -29,11 +31,10 @@ export function DayStrip({ today, selectedDate, onSelect }: DayStripProps): Reac
           text={formatDate(date, "day")}
         />
       ))}
-    </View>
+    </WeekRow>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row" },
   day: { flex: 1 },
 });

@@ -50,6 +50,12 @@ export function RepeatEditor({ previewTask, onChange }: RepeatEditorProps): Reac
         options={FREQUENCY_OPTIONS}
         value={rule?.freq ?? "never"}
       />
+      {rule?.freq === "weekly" && (
+        <WeekdayToggles
+          onChange={(weekdays) => onChange({ ...rule, weekdays })}
+          selectedWeekdays={listRuleWeekdays(rule)}
+        />
+      )}
       {rule && (
         <Card variant="inset">
           <CardRow
@@ -61,12 +67,6 @@ export function RepeatEditor({ previewTask, onChange }: RepeatEditorProps): Reac
               />
             }
           />
-          {rule.freq === "weekly" && (
-            <WeekdayToggles
-              onChange={(weekdays) => onChange({ ...rule, weekdays })}
-              selectedWeekdays={listRuleWeekdays(rule)}
-            />
-          )}
           <EndDateRow
             endsAt={rule.endsAt}
             firstDate={getDatePart(previewTask.dueAt ?? rule.anchorAt)}

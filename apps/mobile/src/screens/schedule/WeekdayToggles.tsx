@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { CardSeparator } from "@/components/CardSeparator";
 import { SelectableCircle } from "@/components/SelectableCircle";
-import { spacing } from "@/theme";
 
 import { formatWeekday, WEEKDAYS_FROM_MONDAY } from "./weekdays";
+import { WeekRow } from "./WeekRow";
 
 type WeekdayTogglesProps = { selectedWeekdays: number[]; onChange: (weekdays: number[]) => void };
 
@@ -18,8 +17,7 @@ export function WeekdayToggles({ selectedWeekdays, onChange }: WeekdayTogglesPro
   }
 
   return (
-    <View style={styles.row}>
-      <CardSeparator inset={spacing.lg} />
+    <WeekRow>
       {WEEKDAYS_FROM_MONDAY.map((weekday) => (
         <SelectableCircle
           isSelected={selectedWeekdays.includes(weekday)}
@@ -29,13 +27,13 @@ export function WeekdayToggles({ selectedWeekdays, onChange }: WeekdayTogglesPro
           role="checkbox"
           style={styles.toggle}
           text={formatWeekday(weekday, "narrowWeekday")}
+          unselectedColor="fill"
         />
       ))}
-    </View>
+    </WeekRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   toggle: { flex: 1 },
 });
