@@ -51,6 +51,7 @@ const config: ExpoConfig = {
         dark: { image: "./assets/icons/splash-dark.png", backgroundColor: "#121915" },
       },
     ],
+    ["./plugins/with-accent-color", { light: PRIMARY_COLOR, dark: "#7FD1A8" }],
     "./plugins/with-task-storage",
     "./plugins/with-reminders",
     "./plugins/with-sharing",

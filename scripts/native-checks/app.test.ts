@@ -33,3 +33,20 @@ test("the Android launcher icon has a monochrome layer", () => {
 
   assert.match(icon, /<monochrome /);
 });
+
+test("Android's theme takes its accent from a color resource", () => {
+  const styles = readProjectFile("android/app/src/main/res/values/styles.xml");
+
+  assert.match(styles, /<item name="colorAccent">@color\/colorAccent</);
+});
+
+for (const [directoryName, expectedColor] of [
+  ["values", "#1F5C45"],
+  ["values-night", "#7FD1A8"],
+]) {
+  test(`Android's accent color in ${directoryName} is ${expectedColor}`, () => {
+    const colors = readProjectFile(`android/app/src/main/res/${directoryName}/colors.xml`);
+
+    assert.ok(colors.includes(`<color name="colorAccent">${expectedColor}<`));
+  });
+}
