@@ -3,7 +3,7 @@ export function pluralizeNoun(count: number, noun: string): string {
   return count === 1 ? noun : `${noun}s`;
 }
 
-/** `formatCount(3, "task")` is "3 tasks". */
+/** `formatCount(6000, "task")` is "6,000 tasks". */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${pluralizeNoun(count, noun)}`;
+  return `${count.toLocaleString()} ${pluralizeNoun(count, noun)}`;
 }
