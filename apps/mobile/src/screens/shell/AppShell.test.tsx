@@ -97,3 +97,10 @@ test("Back from a linked task shows the List", async () => {
   await pressButton("Back");
   expect(screen.getByRole("tab", { name: "List" })).toBeSelected();
 });
+
+test("a tapped notification closes an open sheet", async () => {
+  const { runtime, getUrl } = await renderApp({ url: "/export", tasks: [{ id: "run" }] });
+  await act(async () => runtime.reminders.store.setState({ pendingRoute: "/task/run" }));
+  await pressButton("Back");
+  expect(getUrl()).toBe("/");
+});

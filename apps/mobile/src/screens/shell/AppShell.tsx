@@ -1,5 +1,6 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, useEffect } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
@@ -7,8 +8,10 @@ import { subscribeToForeground } from "@/lib/app-state";
 import { clearFormatterCache } from "@/lib/dates/formatters";
 import { NotificationNavigator } from "@/screens/reminders/NotificationNavigator";
 import { AccountChangePrompt } from "@/screens/sync/AccountChangePrompt";
+import { RefusedDraftPrompt } from "@/screens/task-detail/RefusedDraftPrompt";
 import { useTheme } from "@/theme";
 
+import { KeyboardBackHandler } from "./KeyboardBackHandler";
 import { RootStack } from "./RootStack";
 import { TaskCommandsProvider } from "./TaskCommandsProvider";
 import { UndoBar } from "./UndoBar";
@@ -31,6 +34,8 @@ export function AppShell(): ReactElement {
           <NotificationNavigator />
           <UndoBar />
           <AccountChangePrompt />
+          <RefusedDraftPrompt />
+          {Platform.OS === "android" && <KeyboardBackHandler />}
         </TaskCommandsProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -10,9 +10,9 @@ import { useRuntime } from "@/runtime/runtime-context";
 import { sizes, spacing, useIsTablet } from "@/theme";
 
 import { describeUndoOffer } from "./describe-undo-offer";
-import { SHEET_ROUTE_NAMES } from "./navigation";
 import { TAB_BAR_HEIGHT } from "./TabBar";
 import { useIsScreenReaderEnabled } from "./use-is-screen-reader-enabled";
+import { useIsSheetOpen } from "./use-is-sheet-open";
 
 const UNDO_TIMEOUT_MS = 5000;
 
@@ -23,6 +23,7 @@ export function UndoBar(): ReactElement {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const isSheetOpen = useIsSheetOpen();
   const [routeName] = useSegments();
   const message = offer && describeUndoOffer(offer, today);
   const tabBarHeight = routeName === "(tabs)" && !isTablet ? TAB_BAR_HEIGHT : 0;
@@ -47,7 +48,7 @@ export function UndoBar(): ReactElement {
 
   return (
     <View style={[styles.container, { bottom: insets.bottom + tabBarHeight + spacing.md }]}>
-      {message && !SHEET_ROUTE_NAMES.has(routeName) ? (
+      {message && !isSheetOpen ? (
         <Snackbar
           action={{ label: "Undo", onPress: applyUndo }}
           message={message}
