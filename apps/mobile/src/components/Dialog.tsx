@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { createThemedStyles, radii, shadows, spacing } from "@/theme";
 
@@ -13,6 +13,10 @@ type DialogProps = {
 /** A centered modal panel, shown for as long as it is mounted. */
 export function Dialog({ label, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       animationType="fade"

@@ -1,6 +1,7 @@
 import { useSegments } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
@@ -27,6 +28,8 @@ export function UndoBar(): ReactElement {
   const [routeName] = useSegments();
   const message = offer && describeUndoOffer(offer, today);
   const tabBarHeight = routeName === "(tabs)" && !isTablet ? TAB_BAR_HEIGHT : 0;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(keyboardHeight, insets.bottom + tabBarHeight) + spacing.md;
 
   useEffect(() => {
     if (!offer || isScreenReaderEnabled) return;
@@ -47,7 +50,7 @@ export function UndoBar(): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + tabBarHeight + spacing.md }]}>
+    <View style={[styles.container, { bottom }]}>
       {message && !isSheetOpen ? (
         <Snackbar
           action={{ label: "Undo", onPress: applyUndo }}
