@@ -3,6 +3,13 @@ import type { ExpoConfig } from "expo/config";
 const APPLICATION_ID = process.env.APPLICATION_ID || "app.offhand";
 const PRIMARY_COLOR = "#1F5C45";
 
+export const SPLASH_SCREEN = {
+  image: "./assets/icons/splash.png",
+  imageWidth: 160,
+  backgroundColor: "#FDFDFA",
+  dark: { image: "./assets/icons/splash-dark.png", backgroundColor: "#121915" },
+};
+
 const config: ExpoConfig = {
   name: "Offhand",
   slug: "offhand",
@@ -42,15 +49,7 @@ const config: ExpoConfig = {
     "expo-router",
     "expo-background-task",
     "expo-quick-actions",
-    [
-      "expo-splash-screen",
-      {
-        image: "./assets/icons/splash.png",
-        imageWidth: 160,
-        backgroundColor: "#FDFDFA",
-        dark: { image: "./assets/icons/splash-dark.png", backgroundColor: "#121915" },
-      },
-    ],
+    ["expo-splash-screen", SPLASH_SCREEN],
     ["./plugins/with-accent-color", { light: PRIMARY_COLOR, dark: "#7FD1A8" }],
     "./plugins/with-task-storage",
     "./plugins/with-reminders",
