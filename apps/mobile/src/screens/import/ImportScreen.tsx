@@ -42,9 +42,10 @@ function ImportStep(): ReactElement {
   if (state.step === "result") {
     return (
       <>
-        <ImportHeadline icon="checkmark" title={`Imported ${taskCountText}`} detail={sourceText} />
+        <ImportHeadline icon="checkmark" title={`Imported ${taskCountText}`} detail={sourceText}>
+          <Button label="Done" onPress={goBack} />
+        </ImportHeadline>
         <ImportReport summary={summary} />
-        <Button label="Done" onPress={goBack} />
       </>
     );
   }
@@ -54,11 +55,12 @@ function ImportStep(): ReactElement {
         icon="document-text-outline"
         title={`Found ${formatCount(summary.contents.tasks.length, "task")}`}
         detail={sourceText}
-      />
+      >
+        {hasChanges && (
+          <Button label={`Import ${taskCountText}`} onPress={() => confirmImport(summary)} />
+        )}
+      </ImportHeadline>
       <ImportReport summary={summary} />
-      {hasChanges && (
-        <Button label={`Import ${taskCountText}`} onPress={() => confirmImport(summary)} />
-      )}
       <Button
         label="Choose another file"
         variant={hasChanges ? "text" : "primary"}
