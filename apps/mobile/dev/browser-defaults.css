@@ -1,6 +1,8 @@
-/* On a phone, an input has no focus ring and a multiline input grows with its text. */
+/* On a phone, inputs and modals have no focus ring, and a multiline input grows with its text. */
 input,
-textarea {
+textarea,
+[aria-modal],
+[tabindex="-1"] {
   outline: none;
 }
 

@@ -195,7 +195,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   backButton: { marginStart: -14, marginEnd: -spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: sizes.cardMargin, paddingBottom: spacing.lg },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.cardMargin,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.cardMargin, paddingBottom: spacing.lg },
   dividedFooter: {
     paddingTop: spacing.md,

@@ -3,12 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { sizes, spacing } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing, typography } from "@/theme";
 
+import { HeaderSeparator } from "./HeaderSeparator";
 import { IconButton } from "./IconButton";
 import { Screen, type ScreenProps } from "./Screen";
 import { screenStyles } from "./screen-styles";
 import { Text } from "./Text";
+import { useIsScrolled } from "./use-is-scrolled";
 
 type StackScreenProps = ScreenProps & {
   /** Without it there is no back button, as in the tablet's detail pane. */
@@ -30,12 +32,24 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isScrolled, trackScroll } = useIsScrolled(title ? typography.screenTitle.lineHeight : 0);
   return (
     <Screen backgroundColor={backgroundColor}>
       <View style={[screenStyles.column, styles.header]}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} size={26} />}
+        {isScrolled && title ? (
+          <Text
+            aria-hidden
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            numberOfLines={1}
+            variant="section"
+          >
+            {title}
+          </Text>
+        ) : null}
         <View style={styles.headerActions}>{headerActions}</View>
       </View>
+      {isScrolled && <HeaderSeparator />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         contentContainerStyle={[
@@ -45,6 +59,8 @@ export function StackScreen({
         ]}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        onScroll={trackScroll}
+        scrollEventThrottle={16}
       >
         {title ? (
           <Text role="heading" style={styles.title} variant="screenTitle">

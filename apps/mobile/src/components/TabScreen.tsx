@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/theme";
 
+import { HeaderSeparator } from "./HeaderSeparator";
 import { Screen, type ScreenProps } from "./Screen";
 import { screenStyles } from "./screen-styles";
 import { Text } from "./Text";
+import { useIsScrolled } from "./use-is-scrolled";
 
 type TabScreenProps = ScreenProps & {
   title: string;
@@ -19,13 +21,19 @@ export function TabScreen({
   isScrollable = true,
   children,
 }: TabScreenProps): ReactElement {
+  const { isScrolled, trackScroll } = useIsScrolled();
   return (
     <Screen backgroundColor={backgroundColor}>
       <Text role="heading" style={[screenStyles.column, styles.title]} variant="screenTitle">
         {title}
       </Text>
+      {isScrolled && <HeaderSeparator />}
       {isScrollable ? (
-        <ScrollView contentContainerStyle={[screenStyles.column, screenStyles.cardStack]}>
+        <ScrollView
+          contentContainerStyle={[screenStyles.column, screenStyles.cardStack]}
+          onScroll={trackScroll}
+          scrollEventThrottle={16}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -78,7 +78,7 @@ test("the result of an action is announced", async () => {
 
 test("an unknown link offers the way to the List", async () => {
   const { getUrl } = await renderApp({ url: "/no-such-screen" });
-  await pressButton("Go to my list");
+  await pressButton("Go to your list");
   expect(getUrl()).toBe("/");
 });
 

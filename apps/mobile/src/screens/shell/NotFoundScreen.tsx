@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactElement {
       message="It may be mistyped, or meant for a newer version of Offhand."
       title="This link leads nowhere"
     >
-      <Button label="Go to my list" onPress={goToList} />
+      <Button label="Go to your list" onPress={goToList} />
     </MessageScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { formatCount } from "@/components/format-count";
 import { formatDueAtInSentence } from "@/lib/dates/format";
 import type { LocalDate } from "@/lib/dates/local-date";
 import { truncateText } from "@/lib/tasks/limits";
@@ -15,7 +16,7 @@ export function quoteTitle(title: string): string {
 export function describeUndoOffer(offer: UndoOffer, today: LocalDate): string {
   const subjects = listUndoSubjects(offer);
   const task = subjects.length === 1 ? subjects[0] : undefined;
-  const subject = task ? quoteTitle(task.title) : `${subjects.length} tasks`;
+  const subject = task ? quoteTitle(task.title) : formatCount(subjects.length, "task");
   const dueText = task?.dueAt && formatDueAtInSentence(task.dueAt, task.hasTime, today);
 
   switch (offer.kind) {
