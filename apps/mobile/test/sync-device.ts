@@ -1,6 +1,7 @@
 import { openSyncContext, type SyncContext } from "@/lib/sync/sync-context";
 import { runSyncCycle } from "@/lib/sync/sync-cycle";
 import { trackCommit } from "@/lib/sync/track-commit";
+import type { AppRuntime } from "@/runtime/app-runtime";
 
 import type { TaskSeed } from "./factories";
 import { createFakeStorage, type FakeStorage } from "./fake-storage";
@@ -39,6 +40,11 @@ export async function openSyncedPair(
 /** Runs one cycle on each device, in order. */
 export async function syncDevices(...devices: SyncDevice[]): Promise<void> {
   for (const device of devices) await runSyncCycle(device.context);
+}
+
+/** Runs one background refresh on each whole app, in order. */
+export async function refreshDevices(...devices: AppRuntime[]): Promise<void> {
+  for (const device of devices) await device.refreshInBackground();
 }
 
 /** Launches again from what `device` managed to save; a failed write is lost, as in a crash. */

@@ -3,7 +3,7 @@ import type { SecureStorage, SharingAdapters } from "@/lib/sharing/sharing-adapt
 
 import { createFakeContacts } from "../dev/fakes/fake-contacts";
 
-export function createIdleSocket(): Socket {
+function createIdleSocket(): Socket {
   return { onopen: null, onmessage: null, onclose: null, send: jest.fn(), close: jest.fn() };
 }
 

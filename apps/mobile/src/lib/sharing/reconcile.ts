@@ -68,7 +68,7 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
     } else if (before.share.role === "recipient") {
       if (origin === "user" && before.state === "archived") queueRestoration(context, before);
     } else if (isShared(after) && after.share.id === before.share.id) {
-      editedFieldsByTaskId.set(id, listEditedFields(before, after, origin));
+      editedFieldsByTaskId.set(id, listEditedFields(context, before, after, origin));
     }
   }
   reconcileTasks(context, sharedTasks, editedFieldsByTaskId);
@@ -78,11 +78,17 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
  * A synced edit is sent too, because the device that made it may be signed out. It is omitted where
  * the share already differs from `before`: the share's value can then be the later one.
  */
-function listEditedFields(before: SharedTask, after: Task, origin: CommitOrigin): ContentField[] {
+function listEditedFields(
+  { shareCache }: SharingContext,
+  before: SharedTask,
+  after: Task,
+  origin: CommitOrigin,
+): ContentField[] {
   const previousContent = toShareContent(before);
   const editedFields = diffContent(previousContent, toShareContent(after));
-  if (origin !== "sync" || !before.share.content) return editedFields;
-  const supersededFields = diffContent(previousContent, before.share.content);
+  const cachedShare = shareCache.getRecord(before.share.id);
+  if (origin !== "sync" || !cachedShare) return editedFields;
+  const supersededFields = diffContent(previousContent, cachedShare);
   return editedFields.filter((field) => !supersededFields.includes(field));
 }
 

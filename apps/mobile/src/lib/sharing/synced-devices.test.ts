@@ -5,10 +5,11 @@ import {
   delegateNewTask,
   deliverUpdates,
   getOnlyShare,
+  listInboxTitles,
   listRequestBodies,
   signInDevice,
-  type SharingDevice,
 } from "../../../test/sharing-device";
+import { refreshDevices } from "../../../test/sync-device";
 import { listActiveTitles } from "../../../test/test-core";
 import { setTimeZone } from "../../../test/time-zone";
 import { getReceivedTaskId } from "./merge-share";
@@ -18,25 +19,24 @@ const DAILY = { freq: "daily", interval: 1, weekdays: null, endsAt: null } as co
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-08T08:00") }));
 
-async function refreshDevices(...devices: SharingDevice[]) {
-  for (const device of devices) await device.refreshInBackground();
-}
-
 /** Signs `user` in on a phone and a tablet that share an iCloud account. */
 async function signInPair(user: { email: string }) {
   const server = createFakeSharingServer();
   const account = createFakeAccount();
-  const phone = await signInDevice(server, user, { syncStore: createFakeSyncStore(account) });
-  const tablet = await signInDevice(server, user, { syncStore: createFakeSyncStore(account) });
-  return { server, phone, tablet };
+  async function launchDevice() {
+    const syncStore = createFakeSyncStore(account);
+    return { ...(await signInDevice(server, user, { syncStore })), syncStore };
+  }
+  return { server, phone: await launchDevice(), tablet: await launchDevice() };
 }
 
 async function receiveShareOnPair() {
   const { server, phone, tablet } = await signInPair(MAYA);
-  delegateNewTask(await signInDevice(server, ALEX), MAYA);
+  const sender = await signInDevice(server, ALEX);
+  const sentTaskId = delegateNewTask(sender, MAYA);
   await deliverUpdates(phone, tablet);
   const shareId = getOnlyShare(server).id;
-  return { server, phone, tablet, shareId, taskId: getReceivedTaskId(shareId) };
+  return { server, sender, sentTaskId, phone, tablet, shareId, taskId: getReceivedTaskId(shareId) };
 }
 
 async function sendShareFromPair() {
@@ -66,6 +66,46 @@ test("fetching a share that another device accepted keeps that device's edit", a
   await tablet.sharing.refreshShares();
 
   expect(listActiveTitles(tablet)).toEqual(["Book the hall"]);
+});
+
+test("sync runs before a fetched change is applied to a task", async () => {
+  const { sender, sentTaskId, phone, tablet, shareId, taskId } = await receiveShareOnPair();
+  phone.sharing.inbox.acceptShare(shareId);
+  await refreshDevices(phone, tablet);
+  phone.taskActions.updateTask(taskId, { note: "For 40 people" });
+  sender.taskActions.renameTask(sentTaskId, "Book the hall");
+  await Promise.all([phone.flushPendingWrites(), sender.flushPendingWrites()]);
+
+  await tablet.sharing.refreshShares();
+
+  expect(tablet.tasks.getTask(taskId)).toMatchObject({
+    title: "Book the hall",
+    note: "For 40 people",
+  });
+});
+
+test("a fetched change is applied after 5 seconds if iCloud does not answer", async () => {
+  const { sender, sentTaskId, phone, shareId } = await receiveShareOnPair();
+  phone.sharing.inbox.acceptShare(shareId);
+  await refreshDevices(phone);
+  sender.taskActions.renameTask(sentTaskId, "Book the hall");
+  await refreshDevices(sender);
+  phone.syncStore.onRequest = () => new Promise(() => undefined);
+
+  void phone.sharing.refreshShares();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listActiveTitles(phone)).toEqual(["Book the hall"]);
+});
+
+test("an Inbox arrival does not wait for iCloud", async () => {
+  const { server, phone } = await signInPair(MAYA);
+  phone.syncStore.onRequest = () => new Promise(() => undefined);
+
+  delegateNewTask(await signInDevice(server, ALEX), MAYA);
+  await deliverUpdates(phone);
+
+  expect(listInboxTitles(phone)).toEqual(["Book the venue"]);
 });
 
 test("a later Accept in a stale Inbox keeps the other device's edit", async () => {

@@ -14,11 +14,11 @@ import { trackCommit } from "./track-commit";
 import { AccountChangedError } from "./zone";
 
 // iOS gives a background task about 30 s.
-const FLUSH_TIMEOUT_MS = 10_000;
+const CYCLE_WAIT_TIMEOUT_MS = 10_000;
 
 export type Sync = Feature & {
   status: StoreApi<SyncStatus>;
-  /** Downloads, merges and uploads once. Never rejects, and resolves at once while sync is off. */
+  /** Downloads, merges and uploads once, within a short timeout. Never rejects. */
   runSync(): Promise<void>;
   /** Uploads pending edits now, within a short timeout. Never rejects. */
   flushPendingWork(): Promise<void>;
@@ -83,12 +83,12 @@ function createSync(context: SyncContext): Sync {
 
   function flushPendingWork(): Promise<void> {
     const cycle = outbox.records.size > 0 ? scheduler.requestCycle() : scheduler.waitUntilIdle();
-    return waitWithTimeout(cycle, FLUSH_TIMEOUT_MS);
+    return waitWithTimeout(cycle, CYCLE_WAIT_TIMEOUT_MS);
   }
 
   return {
     status,
-    runSync: scheduler.requestCycle,
+    runSync: () => waitWithTimeout(scheduler.requestCycle(), CYCLE_WAIT_TIMEOUT_MS),
     flushPendingWork,
     async acceptAccountChange() {
       if (!(lastError instanceof AccountChangedError)) return;

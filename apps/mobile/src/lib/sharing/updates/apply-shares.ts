@@ -9,29 +9,37 @@ import { reconcileTasks } from "../reconcile";
 import { assignSortIndex, indexSharedTasks } from "../shared-tasks";
 import { getChangeNotification } from "./share-notifications";
 
+/** Caches and announces the `shares` that have a new revision. It changes no task. */
+export function cacheShares(
+  context: SharingContext,
+  accountId: string,
+  shares: readonly Share[],
+): void {
+  const { shareCache, feed } = context;
+  const changedShares = shares.filter(
+    (share) => share.revision > (shareCache.getRecord(share.id)?.revision ?? 0),
+  );
+  // The first fetch after sign-in replays the account's whole history.
+  if (feed.getState().cursor !== null) presentNotifications(context, accountId, changedShares);
+  shareCache.putRecords(changedShares);
+}
+
 /** Caches shares from a fetch or from a write's response, and applies them to their tasks. */
 export function applyShares(
   context: SharingContext,
   accountId: string,
   shares: readonly Share[],
 ): void {
-  const { shareCache, feed, queue, tasks } = context;
-  const changedShares = shares.filter(
-    (share) => share.revision > (shareCache.getRecord(share.id)?.revision ?? 0),
-  );
-  if (changedShares.length === 0) return;
-
-  // The first fetch after sign-in replays the account's whole history.
-  if (feed.getState().cursor !== null) presentNotifications(context, accountId, changedShares);
-  shareCache.putRecords(changedShares);
+  const { queue, tasks } = context;
+  cacheShares(context, accountId, shares);
 
   const tasksByShareId = indexSharedTasks(tasks, accountId);
   reconcileTasks(
     context,
-    changedShares.flatMap(({ id }) => tasksByShareId.get(id) ?? []),
+    shares.flatMap(({ id }) => tasksByShareId.get(id) ?? []),
   );
 
-  for (const share of changedShares) {
+  for (const share of shares) {
     const isTracked = tasksByShareId.has(share.id) || queue.getEntry({ id: share.id, accountId });
     if (isTracked || !isShareOpen(share.status)) continue;
     if (share.fromUserId === accountId) reconcileUntrackedSentShare(context, share);

@@ -2,18 +2,17 @@ import type { ApiClient } from "@/api/client";
 import type { Share } from "@/api/types";
 
 import { DAY_MS, type Instant } from "../../dates/local-date";
-import type { Task } from "../../tasks/model";
-import { TOMBSTONE_LIFETIME_MS } from "../../tasks/persistence";
+import type { SharedTask } from "../../tasks/delegation";
 import { isShareOpen } from "../../tasks/share-state";
 import { waitWithTimeout } from "../../wait-with-timeout";
 import type { AccountScope, SharingContext } from "../context";
 import { indexSharedTasks } from "../shared-tasks";
-import { applyShares } from "./apply-shares";
+import { applyShares, cacheShares } from "./apply-shares";
 
 const CLOSED_SHARE_LIFETIME_MS = 30 * DAY_MS;
 const SYNC_TIMEOUT_MS = 5000;
 
-/** Fetches the shares that changed since the cursor, and saves them together with the new cursor. */
+/** Fetches the shares that changed since the cursor, and saves the new cursor with their tasks. */
 export async function fetchShares(
   context: SharingContext,
   { accountId, signal }: AccountScope,
@@ -21,10 +20,17 @@ export async function fetchShares(
   const api = await context.session.getApi(accountId);
   const previousCursor = context.feed.getState().cursor;
   const { shares, cursor } = await fetchAllPages(api, previousCursor);
-  if (shares.length > 0) await loadRelatedTasks(context, accountId, shares);
   if (signal.aborted) return;
 
-  applyShares(context, accountId, shares);
+  if (shares.length > 0) {
+    const { needsSync, needsArchive } = getPrerequisites(context, accountId, shares);
+    // Caching early updates the Inbox at once, but after a crash it would hide `needsArchive`.
+    if (needsArchive) await context.tasks.loadArchive();
+    else cacheShares(context, accountId, shares);
+    if (needsSync) await waitWithTimeout(context.runSync(), SYNC_TIMEOUT_MS);
+    if (signal.aborted) return;
+    applyShares(context, accountId, shares);
+  }
   if (cursor !== previousCursor) context.feed.setState({ cursor });
 }
 
@@ -49,33 +55,26 @@ async function fetchAllPages(
   return { shares: [...sharesById.values()], cursor: page.cursor };
 }
 
-/** Reads iCloud and the archive only when a share needs it, because both are slow. */
-async function loadRelatedTasks(
+/** Sync and the archive are slow, so each is read only if one of `shares` needs it. */
+function getPrerequisites(
   context: SharingContext,
   accountId: string,
   shares: Share[],
-): Promise<void> {
+): { needsSync: boolean; needsArchive: boolean } {
   const tasksByShareId = indexSharedTasks(context.tasks, accountId);
   const untrackedShares = shares.filter(
     ({ id, status }) => isShareOpen(status) && !tasksByShareId.has(id),
   );
-  if (shares.some((share) => needsSync(share, tasksByShareId.get(share.id), accountId))) {
-    await waitWithTimeout(context.runSync(), SYNC_TIMEOUT_MS);
-  }
-  if (untrackedShares.some((share) => mayHaveArchivedTask(context, share))) {
-    await context.tasks.loadArchive();
-  }
+  return {
+    needsSync: shares.some((share) => changesTask(share, tasksByShareId.get(share.id), accountId)),
+    needsArchive: untrackedShares.some((share) => mayHaveArchivedTask(context, share)),
+  };
 }
 
-/**
- * A missing task may exist on another device. A task older than a tombstone may have been deleted
- * there, and so may a done copy. Saving either before the sync would bring it back.
- */
-function needsSync(share: Share, task: Task | undefined, accountId: string): boolean {
-  const isReceived = share.toUserId === accountId;
-  if (!task) return isReceived && share.status === "accepted";
-  const createsDoneCopy = isReceived && share.status === "done" && task.repeatRule !== null;
-  return createsDoneCopy || Date.now() - Date.parse(task.updatedAt) > TOMBSTONE_LIFETIME_MS;
+/** Whether applying `share` edits or creates a task, of which iCloud may have a later version. */
+function changesTask(share: Share, task: SharedTask | undefined, accountId: string): boolean {
+  if (task) return share.revision > task.share.revision;
+  return share.toUserId === accountId && share.status === "accepted";
 }
 
 /**
