@@ -23,7 +23,6 @@ export function SendAsTextSheet({ task }: { task: Task }): ReactElement {
     <Sheet
       footer={
         <>
-          {" "}
           <Button
             icon="share-outline"
             label="Send as text"
