@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { ConfirmationDialog } from "@/components/ConfirmationDialog";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useIsSheetOpen } from "@/screens/shell/use-is-sheet-open";
 
 import { ACCOUNT_CHANGE_MESSAGE } from "./describe-sync-status";
 
@@ -10,8 +11,9 @@ import { ACCOUNT_CHANGE_MESSAGE } from "./describe-sync-status";
 export function AccountChangePrompt(): ReactElement | null {
   const { settings, sync } = useRuntime();
   const hasAccountChanged = useStore(sync.status, (status) => status.phase === "account-changed");
+  const isSheetOpen = useIsSheetOpen();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!hasAccountChanged || isDismissed) return null;
+  if (!hasAccountChanged || isDismissed || isSheetOpen) return null;
 
   return (
     <ConfirmationDialog

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { ConfirmationDialog } from "@/components/ConfirmationDialog";
+import { useIsSheetOpen } from "@/screens/shell/use-is-sheet-open";
 
 import { refusedDraftStore, removeRefusedDrafts } from "./refused-drafts";
 
@@ -12,7 +13,8 @@ import { refusedDraftStore, removeRefusedDrafts } from "./refused-drafts";
  */
 export function RefusedDraftPrompt(): ReactElement | null {
   const draft = useStore(refusedDraftStore, (state) => state.drafts[0]);
-  if (!draft) return null;
+  const isSheetOpen = useIsSheetOpen();
+  if (!draft || isSheetOpen) return null;
 
   const { taskId, error } = draft;
   return (
