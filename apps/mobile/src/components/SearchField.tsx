@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -25,6 +25,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         role="searchbox"
         style={styles.input}
         {...props}

@@ -32,13 +32,13 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
-/** For headings, which start large, and for text inside a shape of fixed size. */
+/** For screen titles, which start large, and for text inside a shape of fixed size. */
 export const MAX_COMPACT_FONT_SCALE = 1.35;
 
-const MIN_HEADING_FONT_SIZE = 24;
+/** Smaller headings stop growing at this size, so that none outgrows a larger one. */
+const MAX_SUBHEADING_FONT_SIZE = 34;
 
 export function getMaxFontScale(variant: TextVariant): number {
-  return typography[variant].fontSize >= MIN_HEADING_FONT_SIZE
-    ? MAX_COMPACT_FONT_SCALE
-    : MAX_FONT_SCALE;
+  const scale = MAX_SUBHEADING_FONT_SIZE / typography[variant].fontSize;
+  return Math.min(Math.max(scale, MAX_COMPACT_FONT_SCALE), MAX_FONT_SCALE);
 }
