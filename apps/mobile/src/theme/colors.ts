@@ -42,7 +42,7 @@ export const darkColors: Colors = {
   surfaceInset: "#141B17",
   textPrimary: "#ECF1EC",
   textSecondary: "#9BA9A0",
-  fill: "#222C26",
+  fill: "#29342D",
   separator: "#26302A",
   outline: "#6B7970",
   primary: "#7FD1A8",
