@@ -55,10 +55,10 @@ test("sign-in code and name", async ({ page }) => {
   responses["POST /auth/request"] = buildError(
     429,
     "rate_limited",
-    "You’ve reached the limit of 5 in 1 hour. Try again in 49 minutes.",
+    "The limit is 5 codes in 1 hour. Try again in 49 minutes.",
   );
   await getButton(page, "Send a new code").tap();
-  await page.getByText("reached the limit").waitFor();
+  await page.getByText("The limit is").waitFor();
   await captureState(page, "account-code-rate-limited");
 
   responses["POST /auth/verify"] = {

@@ -1,4 +1,5 @@
 import { openApp, test } from "../support/fixtures";
+import { openList } from "../support/list-page";
 import { captureState } from "../support/screenshot";
 import { failStorageWrites, replaceManifest } from "../support/storage-faults";
 
@@ -19,12 +20,9 @@ test("storage that cannot be opened", async ({ page }) => {
 });
 
 test("a failed write", async ({ page }) => {
-  await openApp(page, {
-    path: "/schedule?taskId=stamps",
-    seed: { tasks: [{ id: "stamps", title: "Buy stamps" }] },
-  });
+  const list = await openList(page, { path: "/add" });
   await failStorageWrites(page);
-  await page.getByRole("button", { name: "+1 week" }).tap();
+  await list.submitEntry("Buy stamps");
   await page.getByRole("button", { name: "Retry" }).waitFor();
   await captureState(page, "shell-write-failure");
 });

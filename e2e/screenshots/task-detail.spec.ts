@@ -109,3 +109,15 @@ test("a task that no longer exists", async ({ page }) => {
   await openApp(page, { path: "/task/unknown" });
   await captureState(page, "task-detail-missing");
 });
+
+test("a subtask that is too long to save", async ({ page }) => {
+  await openTaskDetail(page, { title: "Plan the Lisbon trip" });
+  const subtaskField = page.getByRole("textbox", { name: "Add subtask" });
+  await subtaskField.fill("Pack the bags. ".repeat(15));
+  await subtaskField.press("Enter");
+  await captureState(page, "task-detail-subtask-limit");
+
+  await page.getByRole("button", { name: "Back" }).tap();
+  await page.getByRole("alertdialog").waitFor();
+  await captureState(page, "task-detail-unsaved-text");
+});
