@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, shadows, sizes, spacing, useIsTablet } from "@/theme";
 
+import { HeaderSeparator } from "./HeaderSeparator";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { useIsScrolled } from "./use-is-scrolled";
 import { useSheetMotion } from "./use-sheet-motion";
 
 type SheetProps = {
@@ -51,6 +53,7 @@ export function Sheet({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  const { isScrolled, trackScroll } = useIsScrolled();
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -75,7 +78,7 @@ export function Sheet({
         <View
           style={[
             isTablet ? styles.dialogArea : styles.sheetArea,
-            { paddingTop: insets.top + spacing.xxl },
+            { paddingTop: insets.top + (isTablet ? spacing.xxl : spacing.sm) },
           ]}
         >
           <Pressable
@@ -122,6 +125,7 @@ export function Sheet({
                 </View>
               </View>
             </GestureDetector>
+            {isOverflowing && isScrolled && <HeaderSeparator />}
             {isScrollable ? (
               <ScrollView
                 alwaysBounceVertical={false}
@@ -129,6 +133,8 @@ export function Sheet({
                 keyboardShouldPersistTaps="handled"
                 onContentSizeChange={(_width, height) => setContentHeight(height)}
                 onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+                onScroll={trackScroll}
+                scrollEventThrottle={16}
               >
                 <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
                   <View collapsable={false} style={styles.content}>

@@ -14,8 +14,7 @@ import { sizes, spacing } from "@/theme";
 import { useSession } from "./use-session";
 
 function describeSession({ user, isExpired }: SessionState): { title: string; subtitle: string } {
-  if (!user)
-    return { title: "Sign in to share", subtitle: "Send tasks and reminders to other people" };
+  if (!user) return { title: "Sign in to share", subtitle: "Send tasks to other people" };
   if (isExpired)
     return { title: "Sign in again", subtitle: "You were signed out, so sharing is paused" };
   return {

@@ -50,7 +50,7 @@ function BlockList(): ReactElement {
         title="Couldn’t load the list"
         tone="neutral"
       >
-        <Button label="Try again" onPress={() => refetch()} variant="secondary" />
+        <Button label="Try again" onPress={() => refetch()} />
       </EmptyState>
     );
   }

@@ -110,14 +110,14 @@ export function PeopleList({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: sizes.listMargin, marginVertical: spacing.sm },
-  header: { gap: spacing.sm, paddingHorizontal: sizes.listMargin },
+  search: { marginHorizontal: sizes.cardMargin, marginVertical: spacing.sm },
+  header: { gap: spacing.sm, paddingHorizontal: sizes.cardMargin },
   heading: {
     paddingHorizontal: sizes.listMargin,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  notice: { marginHorizontal: sizes.listMargin, marginVertical: spacing.sm },
+  notice: { marginHorizontal: sizes.cardMargin, marginVertical: spacing.sm },
   manualEntry: {
     minHeight: sizes.listRowHeight,
     flexDirection: "row",
