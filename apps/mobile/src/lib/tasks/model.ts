@@ -60,11 +60,14 @@ export const taskRecordSchema = z.object({
   share: shareStateSchema.nullable(),
 });
 
-export const taskSchema = taskRecordSchema.extend({
-  /** Sorted by `order`. */
-  subtasks: z.array(subtaskSchema),
-  repeatRule: repeatRuleSchema.nullable(),
-});
+// Compiled, because every stored task is parsed at launch.
+export const taskSchema = z.compile(
+  taskRecordSchema.extend({
+    /** Sorted by `order`. */
+    subtasks: z.array(subtaskSchema),
+    repeatRule: repeatRuleSchema.nullable(),
+  }),
+);
 
 export const personSchema = z.object({
   ...recordFields,
