@@ -14,7 +14,7 @@ import { createPermissions, type MissingPermission, type PermissionState } from 
 import { createReconciler } from "./reconciler";
 import { createImmediateRequest } from "./requests";
 
-// Longer than a row's animation, so that planning competes with neither an edit nor typing.
+// Longer than a row's animation, so that planning does not compete with launch, an edit or typing.
 const RECONCILE_DELAY_MS = 400;
 
 export type RemindersState = {
@@ -67,8 +67,12 @@ export async function openReminders(
     else reconcileTimer = setTimeout(reconcilePlan, RECONCILE_DELAY_MS);
   }
 
+  function processQueuedActions(): Promise<void> {
+    return logFailure("read the notification action queue", actions.processQueuedActions());
+  }
+
   async function flushPendingWork(): Promise<void> {
-    await logFailure("read the notification action queue", actions.processQueuedActions());
+    await processQueuedActions();
     await reconcilePlan();
   }
 
@@ -82,7 +86,8 @@ export async function openReminders(
 
   async function refreshFromSystem(): Promise<void> {
     await logFailure("read notification permissions", permissions.refreshPermissions());
-    await flushPendingWork();
+    await processQueuedActions();
+    scheduleReconciliation();
     // Reminders also arrive without a foreground commit: from a backup or a background sync.
     if (core.tasks.store.getState().orderedTasks.some(hasReminder)) await requestPermission();
   }
