@@ -1,3 +1,4 @@
+import { sliceEqualRange } from "../binary-search";
 import { getDatePart, getMinuteOfDay, getTimePart } from "../dates/local-date";
 import type { Person, Task, TaskState } from "./model";
 
@@ -44,6 +45,11 @@ export function createTaskComparator(people: ReadonlyMap<string, Person>): TaskC
     first.sortIndex - second.sortIndex ||
     compareStrings(first.createdAt, second.createdAt) ||
     compareStrings(first.id, second.id);
+}
+
+/** `orderedTasks` must be in the List's order. */
+export function listTasksInState(orderedTasks: readonly Task[], state: TaskState): Task[] {
+  return sliceEqualRange(orderedTasks, (task) => STATE_RANKS[task.state] - STATE_RANKS[state]);
 }
 
 /** A drag stays inside one group: Collected, one calendar day, Someday or one person. */

@@ -4,7 +4,7 @@ import type { CommitOrigin } from "./commit";
 import { archiveTask, completeTask, restoreTask } from "./completion";
 import { assertWithinLimits } from "./limits";
 import { createTask, type RepeatPattern, type Subtask, type Task, type TaskChange } from "./model";
-import { getTimeSortIndex, insertIntoGroup, isSameGroup } from "./ordering";
+import { getTimeSortIndex, insertIntoGroup, isSameGroup, listTasksInState } from "./ordering";
 import { isOpen } from "./queries";
 import {
   clearTaskDate,
@@ -62,7 +62,8 @@ export type TaskActions = {
 
 export function createTaskActions(tasks: TaskStore): TaskActions {
   function listGroup(member: Task): Task[] {
-    return tasks.store.getState().orderedTasks.filter((task) => isSameGroup(task, member));
+    const { orderedTasks } = tasks.store.getState();
+    return listTasksInState(orderedTasks, member.state).filter((task) => isSameGroup(task, member));
   }
 
   function getInitialSortIndex(task: Task): number {

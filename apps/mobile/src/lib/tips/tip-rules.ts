@@ -1,5 +1,7 @@
+import { findPartitionIndex } from "../binary-search";
 import { addToDate, type LocalDate, type LocalDateTime } from "../dates/local-date";
 import type { Task } from "../tasks/model";
+import { listTasksInState } from "../tasks/ordering";
 import { isDueBy, isOverdue } from "../tasks/queries";
 
 const MAX_COLLECTED_COUNT_WITHOUT_TIP = 10;
@@ -15,9 +17,9 @@ export function isTipNeeded(tasks: readonly Task[], now: LocalDateTime): boolean
  * Lists the overdue tasks that "Move overdue to today" moves. It omits delegated tasks, because a
  * new date would also change the recipient's task.
  */
-export function listMovableTaskIds(tasks: readonly Task[], today: LocalDate): string[] {
+export function listMovableTaskIds(orderedTasks: readonly Task[], today: LocalDate): string[] {
   const yesterday = addToDate(today, -1, "day");
-  return tasks
-    .filter((task) => task.state === "scheduled" && isDueBy(task, yesterday))
-    .map((task) => task.id);
+  const scheduledTasks = listTasksInState(orderedTasks, "scheduled");
+  const overdueCount = findPartitionIndex(scheduledTasks, (task) => isDueBy(task, yesterday));
+  return scheduledTasks.slice(0, overdueCount).map((task) => task.id);
 }

@@ -1,3 +1,4 @@
+import { sliceEqualRange } from "@/lib/binary-search";
 import type { Task } from "@/lib/tasks/model";
 
 const TASK_SECTIONS = ["collected", "processed", "delegated", "done"] as const;
@@ -41,24 +42,10 @@ export function isTaskItem(item: ListItem | undefined): item is Task {
   return item !== undefined && !("kind" in item);
 }
 
-/** Binary search for the first task whose section's index is at least `sectionIndex`. */
-function findSectionStart(orderedTasks: readonly Task[], sectionIndex: number): number {
-  let low = 0;
-  let high = orderedTasks.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const section = getSection(orderedTasks[middle] as Task);
-    if (TASK_SECTIONS.indexOf(section) < sectionIndex) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 function sliceSection(orderedTasks: readonly Task[], section: TaskSection): Task[] {
-  const sectionIndex = TASK_SECTIONS.indexOf(section);
-  return orderedTasks.slice(
-    findSectionStart(orderedTasks, sectionIndex),
-    findSectionStart(orderedTasks, sectionIndex + 1),
+  return sliceEqualRange(
+    orderedTasks,
+    (task) => TASK_SECTIONS.indexOf(getSection(task)) - TASK_SECTIONS.indexOf(section),
   );
 }
 
