@@ -1,10 +1,18 @@
 /**
- * On a phone `onLayout` also fires when a view moves, and a drag depends on the offsets that it
- * reports. The browser's source for it, ResizeObserver, reports size changes only. Observing an
- * element anew reports it again, so each touch refreshes the elements that have moved.
+ * On a phone `onLayout` also fires when a view moves. A drag depends on those offsets, and with stale
+ * ones a list can mount all its rows. The browser's source for it, ResizeObserver, reports size changes
+ * only. Observing an element anew reports it again, so each report refreshes the moved elements.
  */
 export function reportMovedElements(): void {
   const observations = new Map<HTMLElement, { observer: ResizeObserver; offsetTop: number }>();
+
+  function reobserveMovedElements(): void {
+    for (const [element, { observer, offsetTop }] of [...observations]) {
+      if (element.offsetTop === offsetTop) continue;
+      observer.unobserve(element);
+      observer.observe(element);
+    }
+  }
 
   window.ResizeObserver = class extends ResizeObserver {
     constructor(callback: ResizeObserverCallback) {
@@ -14,6 +22,7 @@ export function reportMovedElements(): void {
             observations.set(target, { observer, offsetTop: target.offsetTop });
         }
         callback(entries, observer);
+        requestAnimationFrame(reobserveMovedElements);
       });
     }
 
@@ -22,18 +31,6 @@ export function reportMovedElements(): void {
       super.unobserve(element);
     }
   };
-
-  document.addEventListener(
-    "pointerdown",
-    () => {
-      for (const [element, { observer, offsetTop }] of [...observations]) {
-        if (element.offsetTop === offsetTop) continue;
-        observer.unobserve(element);
-        observer.observe(element);
-      }
-    },
-    { capture: true },
-  );
 }
 
 /**
