@@ -174,13 +174,13 @@ test("a collapsed section stays collapsed after a relaunch", async ({ page }) =>
   await expect(list.getRows()).toHaveCount(0);
 });
 
-test("scrolling through 10,000 tasks keeps at most 110 rows mounted", async ({ page }) => {
+test("scrolling through 10,000 tasks keeps at most 70 rows mounted", async ({ page }) => {
   const tasks = Array.from({ length: 10_000 }, (_, index) => ({ title: `Task ${index}` }));
   const list = await openList(page, { seed: { tasks } });
   const rowCounts = [];
-  for (let index = 20; index <= 160; index += 20) {
+  for (let index = 10; index <= 120; index += 10) {
     await list.getRow(`Task ${index}`).scrollIntoViewIfNeeded();
     rowCounts.push(await list.getRows().count());
   }
-  expect(Math.max(...rowCounts)).toBeLessThanOrEqual(110);
+  expect(Math.max(...rowCounts)).toBeLessThanOrEqual(70);
 });

@@ -25,7 +25,8 @@ const INITIAL_ITEM_COUNT = 14;
 
 const VIRTUALIZATION_PROPS = {
   maxToRenderPerBatch: 8,
-  windowSize: 5,
+  // An insertion or a removal updates and animates every mounted cell below it.
+  windowSize: 3,
   // Without it, FlatList wraps `renderItem` anew on each render, which re-renders every cell.
   strictMode: true,
 };
