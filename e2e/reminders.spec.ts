@@ -19,9 +19,13 @@ const TASK = {
 // Sheets then fade instead of sliding, so a tap cannot land on a neighboring option.
 test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: "reduce" }));
 
+async function waitForPlan(page: Page) {
+  await expect.poll(async () => (await readNotificationState(page)).pending).toHaveLength(13);
+}
+
 async function openWithReminder(page: Page, path = "/") {
   await openApp(page, { path, seed: { tasks: [TASK] } });
-  await expect.poll(async () => (await readNotificationState(page)).pending).toHaveLength(13);
+  await waitForPlan(page);
 }
 
 function setTime(page: Page, time: string) {
@@ -36,6 +40,7 @@ test("an ignored reminder fires again every 5 minutes until Done is pressed", as
   await openWithReminder(page, "/settings");
   await page.getByRole("radio", { name: "5 min", exact: true }).tap();
   await relaunchApp(page);
+  await waitForPlan(page);
 
   await setTime(page, "10:00");
   await expect(getNotifications(page)).toContainText("Call the dentist");
@@ -89,6 +94,7 @@ test("a date-only task rings at the default time chosen in Settings", async ({ p
   await page.getByRole("radio", { name: "Hour 18" }).tap();
   await page.getByRole("button", { name: "Done" }).tap();
   await relaunchApp(page);
+  await waitForPlan(page);
 
   await setTime(page, "17:59");
   expect(await countDeliveries(page)).toBe(0);
