@@ -62,3 +62,10 @@ for (const [cloudKitCode, failureCode] of Object.entries(EXPECTED_FAILURE_CODES)
     );
   });
 }
+
+test("the Swift module reports CloudKit's retry-after delay in milliseconds", () => {
+  assert.match(
+    readProjectFile(`${SWIFT_DIRECTORY}/SyncFailure.swift`),
+    /retryAfterSeconds \{\s+failure\["retryAfterMs"\] = seconds \* 1000/,
+  );
+});
