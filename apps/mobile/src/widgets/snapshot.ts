@@ -9,7 +9,7 @@ import {
 } from "@/lib/dates/local-date";
 import type { Task } from "@/lib/tasks/model";
 import { compareStrings } from "@/lib/tasks/ordering";
-import { isDueBy, isOverdue } from "@/lib/tasks/queries";
+import { type DatedTask, isDueBy, isOverdue } from "@/lib/tasks/queries";
 
 export const MAX_WIDGET_TASK_COUNT = 5;
 
@@ -40,8 +40,6 @@ export type WidgetSnapshot = {
   /** In time order. The first one is current. */
   entries: WidgetEntry[];
 };
-
-type DatedTask = Task & { dueAt: LocalDateTime };
 
 /**
  * Builds an entry for `now`, and one for each coming midnight and due time, so that a widget stays

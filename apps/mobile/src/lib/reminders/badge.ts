@@ -1,7 +1,7 @@
 import { getDatePart, joinDateTime, toLocalDateTime } from "../dates/local-date";
 import type { Task } from "../tasks/model";
 import { compareStrings } from "../tasks/ordering";
-import { isOpen, isOverdue } from "../tasks/queries";
+import { hasActiveDueDate, isOverdue } from "../tasks/queries";
 import type { NotificationRequest } from "./notification-adapter";
 
 /**
@@ -29,7 +29,7 @@ export function addBadgeCounts(
 function sortByOverdueTime(tasks: readonly Task[]): Task[] {
   return tasks
     .flatMap((task) => {
-      if (task.dueAt === null || !isOpen(task)) return [];
+      if (!hasActiveDueDate(task)) return [];
       const overdueAt = task.hasTime ? task.dueAt : joinDateTime(getDatePart(task.dueAt), "24:00");
       return { task, overdueAt };
     })

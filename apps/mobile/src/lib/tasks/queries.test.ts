@@ -1,6 +1,7 @@
 import { buildTask } from "../../../test/factories";
 import { setTimeZone } from "../../../test/time-zone";
 import { toLocalDateTime } from "../dates/local-date";
+import { delegateTask } from "./delegation";
 import { isOverdue } from "./queries";
 import { deferTask } from "./scheduling";
 
@@ -22,6 +23,13 @@ test.each([
 test("a done task is never overdue", () => {
   const task = buildTask({ dueAt: "2027-01-01T00:00", state: "done" });
   expect(isOverdue(task, "2027-01-08T09:00")).toBe(false);
+});
+
+test("a delegated task that its recipient reported done is not overdue", () => {
+  const newShare = { id: "share", accountId: "sender", personName: "Maya", identifiers: [] };
+  const task = delegateTask(buildTask({ dueAt: "2027-01-01T00:00" }), "maya", newShare);
+  const share = task.share && { ...task.share, status: "done" as const };
+  expect(isOverdue({ ...task, share }, "2027-01-08T09:00")).toBe(false);
 });
 
 test("a day chosen in Berlin is not overdue on that day in New York", () => {

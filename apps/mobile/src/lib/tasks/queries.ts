@@ -5,15 +5,23 @@ export function isOpen(task: Task): task is Task & { state: OpenState } {
   return task.state !== "done" && task.state !== "archived";
 }
 
+export type DatedTask = Task & { dueAt: LocalDateTime };
+
+/** A due date no longer applies once the task is completed, or its recipient reports it done. */
+export function hasActiveDueDate(task: Task): task is DatedTask {
+  if (task.state === "delegated" && task.share?.status === "done") return false;
+  return task.dueAt !== null && isOpen(task);
+}
+
 /** A timed task is overdue from its minute on, a date-only task from the next day. */
 export function isOverdue(task: Task, now: LocalDateTime): boolean {
-  if (task.dueAt === null || !isOpen(task)) return false;
+  if (!hasActiveDueDate(task)) return false;
   return task.hasTime ? task.dueAt <= now : getDatePart(task.dueAt) < getDatePart(now);
 }
 
 /** Whether `task` is open and due on `date` or earlier. */
 export function isDueBy(task: Task, date: LocalDate): boolean {
-  return task.dueAt !== null && isOpen(task) && getDatePart(task.dueAt) <= date;
+  return hasActiveDueDate(task) && getDatePart(task.dueAt) <= date;
 }
 
 export function countOpenSubtasks(task: Task): number {
