@@ -4,10 +4,12 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import type { AnimatedRef, SharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
+import { useRuntime } from "@/runtime/runtime-context";
 import { ENTER_DURATION_MS, spacing } from "@/theme";
 
 import { useListContext, useListState } from "../list-context";
 import type { ListItem } from "../list-items";
+import { UNDO_BAR_CLEARANCE_PT } from "../list-layout";
 
 type KeyboardAvoidance = {
   /** For the view that clips the list. */
@@ -23,6 +25,7 @@ export function useKeyboardAvoidance(
   listRef: AnimatedRef<FlatList<ListItem>>,
   scrollOffset: SharedValue<number>,
 ): KeyboardAvoidance {
+  const { undo } = useRuntime();
   const { activeFieldRef } = useListContext();
   const viewportRef = useRef<View>(null);
   const windowHeight = useSafeAreaFrame().height;
@@ -33,7 +36,8 @@ export function useKeyboardAvoidance(
     activeFieldRef.current?.measure((_x, _y, _width, fieldHeight, _pageX, fieldTop) => {
       viewportRef.current?.measure((_x, _y, _width, viewportHeight, _pageX, viewportTop) => {
         const visibleBottom = Math.min(viewportTop + viewportHeight, windowHeight - keyboardHeight);
-        const overlap = fieldTop + fieldHeight + spacing.sm - visibleBottom;
+        const margin = undo.store.getState().offer ? UNDO_BAR_CLEARANCE_PT : spacing.sm;
+        const overlap = fieldTop + fieldHeight + margin - visibleBottom;
         if (overlap > 0) listRef.current?.scrollToOffset({ offset: scrollOffset.get() + overlap });
       });
     });

@@ -175,6 +175,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignSelf: "stretch",
     alignItems: "flex-start",
+    gap: spacing.xs,
     paddingBottom: spacing.sm,
   },
   texts: {
