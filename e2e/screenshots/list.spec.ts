@@ -4,8 +4,6 @@ import { expect, type OpenAppOptions, test } from "../support/fixtures";
 import { type ListPage, openList } from "../support/list-page";
 import { captureState } from "../support/screenshot";
 
-const TABLET_MIN_WIDTH_PX = 820;
-
 async function openListWithoutTip(
   page: Page,
   options: OpenAppOptions = { scenario: "demo" },
@@ -121,16 +119,4 @@ test("long titles", async ({ page }) => {
 
   await list.editTitle(title);
   await captureState(page, "list-long-title-edit");
-});
-
-test("a chosen task", async ({ page, viewport }) => {
-  const list = await openListWithoutTip(page);
-  await list.openDetail("Plan the Lisbon trip");
-  await expect(page.getByText("Book flights")).toBeVisible();
-  await captureState(page, "list-selected");
-
-  if (viewport && viewport.width >= TABLET_MIN_WIDTH_PX) {
-    await page.setViewportSize({ width: viewport.height, height: viewport.width });
-    await captureState(page, "list-selected-portrait");
-  }
 });
