@@ -72,12 +72,14 @@ export function Sheet({
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={isTablet ? 0 : -insets.bottom}
+        keyboardVerticalOffset={-insets.bottom}
         style={styles.fill}
       >
         <View
           style={[
-            isTablet ? styles.dialogArea : styles.sheetArea,
+            isTablet
+              ? [styles.dialogArea, { paddingBottom: insets.bottom + spacing.xxl }]
+              : styles.sheetArea,
             { paddingTop: insets.top + (isTablet ? spacing.xxl : spacing.sm) },
           ]}
         >
@@ -159,12 +161,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   sheetArea: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  dialogArea: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingBottom: spacing.xxl,
-  },
+  dialogArea: { flex: 1, alignItems: "center", justifyContent: "center" },
   panel: {
     flexShrink: 1,
     width: "100%",

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { sizes, spacing } from "@/theme";
+import { sizes, spacing, useIsTablet } from "@/theme";
 
 import { HeaderSeparator } from "./HeaderSeparator";
 import { Screen, type ScreenProps } from "./Screen";
@@ -22,6 +23,9 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactElement {
   const { isScrolled, trackScroll } = useIsScrolled();
+  const insets = useSafeAreaInsets();
+  // On a phone, the tab bar covers this inset.
+  const bottomInset = useIsTablet() ? insets.bottom : 0;
   return (
     <Screen backgroundColor={backgroundColor}>
       <Text role="heading" style={[screenStyles.column, styles.title]} variant="screenTitle">
@@ -30,7 +34,11 @@ export function TabScreen({
       {isScrolled && <HeaderSeparator />}
       {isScrollable ? (
         <ScrollView
-          contentContainerStyle={[screenStyles.column, screenStyles.cardStack]}
+          contentContainerStyle={[
+            screenStyles.column,
+            screenStyles.cardStack,
+            { paddingBottom: bottomInset + spacing.xxxl },
+          ]}
           onScroll={trackScroll}
           scrollEventThrottle={16}
         >
