@@ -1,6 +1,7 @@
 import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
 
 import { API_URL } from "./environment";
+import { waitForStableDom } from "./stable-dom";
 
 export { expect };
 
@@ -78,6 +79,8 @@ export const test = baseTest.extend<Fixtures>({
 async function loadUrl(page: Page, url: string): Promise<void> {
   await page.goto(url);
   await page.locator("#root").getByText(/\S/).filter({ visible: true }).first().waitFor();
+  // A linked sheet stands still until it starts to slide in, so Playwright would tap it too early.
+  if (await page.getByRole("dialog").count()) await waitForStableDom(page);
 }
 
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
