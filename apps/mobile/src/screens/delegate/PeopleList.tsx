@@ -98,6 +98,8 @@ export function PeopleList({
       <FlatList
         data={items}
         initialNumToRender={14}
+        // Starts at the top again when granted access adds the contacts.
+        key={addressBook.status}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={footer}
