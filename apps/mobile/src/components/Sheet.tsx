@@ -139,7 +139,10 @@ export function Sheet({
                 scrollEventThrottle={16}
               >
                 <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
-                  <View collapsable={false} style={styles.content}>
+                  <View
+                    collapsable={false}
+                    style={[styles.content, footer ? styles.contentAboveFooter : null]}
+                  >
                     {children}
                   </View>
                 </GestureDetector>
@@ -204,10 +207,15 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.cardMargin, paddingBottom: spacing.lg },
-  dividedFooter: {
-    paddingTop: spacing.md,
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.cardMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
     borderTopWidth: sizes.separator,
-    borderTopColor: colors.separator,
+    borderTopColor: "transparent",
   },
+  // Only the color changes: a change in height would move the content after it is measured.
+  dividedFooter: { borderTopColor: colors.separator },
 }));
