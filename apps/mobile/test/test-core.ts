@@ -36,3 +36,9 @@ export async function readAllRecords(core: AppCore): Promise<TasksState> {
   await core.tasks.loadArchive();
   return core.tasks.store.getState();
 }
+
+/** Reads the task as the next launch would, without waiting for pending writes. */
+export async function readSavedTask(storage: FakeStorage, id: string): Promise<Task | undefined> {
+  const core = await openCore(createFakeStorage(storage.values));
+  return core.tasks.getTask(id);
+}

@@ -11,7 +11,7 @@ const runningRuntimes: AppRuntime[] = [];
 
 afterEach(() => runningRuntimes.splice(0).forEach((runtime) => runtime.stop()));
 
-export function createTestAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
+function createTestAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
     storage: createFakeStorage(),
     files: { shareFile: jest.fn(async () => undefined), pickFile: jest.fn(async () => null) },
@@ -31,11 +31,4 @@ export async function createTestRuntime(
   const runtime = await createAppRuntime(createTestAdapters(overrides));
   runningRuntimes.push(runtime);
   return runtime;
-}
-
-/** Saves, stops `runtime`, and starts a new one on the same adapters. */
-export async function relaunchTestRuntime(runtime: AppRuntime): Promise<AppRuntime> {
-  await runtime.database.flushWrites();
-  runtime.stop();
-  return createTestRuntime(runtime.adapters);
 }

@@ -10,8 +10,8 @@ import { DeviceEventEmitter, Platform } from "react-native";
 
 import type { AppRuntime } from "@/runtime/app-runtime";
 
-import { createFakeStorage, type FakeStorage } from "../../test/fake-storage";
-import { openTestCore } from "../../test/test-core";
+import type { FakeStorage } from "../../test/fake-storage";
+import { openTestCore, readSavedTask } from "../../test/test-core";
 import { TASK_WITH_REMINDER, waitForReconciliation } from "../../test/test-reminders";
 import { createTestRuntime } from "../../test/test-runtime";
 import { registerNotificationTask } from "./notification-task";
@@ -79,10 +79,6 @@ function runHeadlessTask(data: object, load: () => Promise<AppRuntime> = loadRun
   });
 }
 
-async function readSavedTask() {
-  return (await openTestCore([], createFakeStorage(storage.values))).tasks.getTask("dentist");
-}
-
 test("a cold launch schedules a stored reminder with its sound, channel and buttons", async () => {
   await launchApp();
 
@@ -134,7 +130,7 @@ test("the headless task saves Done and removes every notification before it fini
   await runHeadlessTask(pressAction(request, "done"));
 
   expect([nativeState.pending.size, nativeState.displayed.size]).toEqual([0, 0]);
-  expect(await readSavedTask()).toMatchObject({ state: "done" });
+  expect(await readSavedTask(storage, "dentist")).toMatchObject({ state: "done" });
 });
 
 test("the headless task schedules a snoozed reminder before it finishes", async () => {
@@ -152,7 +148,7 @@ test("a launch applies an action whose event was lost", async () => {
 
   await launchApp();
 
-  expect(await readSavedTask()).toMatchObject({ dueAt: "2027-01-09T09:00" });
+  expect(await readSavedTask(storage, "dentist")).toMatchObject({ dueAt: "2027-01-09T09:00" });
 });
 
 test("a response event applies its action in a running app", async () => {
@@ -164,7 +160,7 @@ test("a response event applies its action in a running app", async () => {
   );
   await waitForReconciliation();
 
-  expect(await readSavedTask()).toMatchObject({ state: "done" });
+  expect(await readSavedTask(storage, "dentist")).toMatchObject({ state: "done" });
 });
 
 test("an action that reaches both the listener and the headless task is applied once", async () => {

@@ -34,7 +34,7 @@ export function createNotificationAdapter(): NotificationAdapter {
     setBadgeCount: Platform.OS === "ios" ? setBadgeCount : null,
     getPermissions,
     getDevicePushToken,
-    subscribe,
+    subscribe: subscribeToNotifications,
     openNotificationSettings: () => Linking.openSettings(),
     openExactAlarmSettings: () => OffhandReminders.openExactAlarmSettings(),
     cancelRequest: Notifications.cancelScheduledNotificationAsync,
@@ -127,7 +127,7 @@ async function getDevicePushToken(): Promise<DevicePushToken | null> {
   return pushToken;
 }
 
-function subscribe(listener: NotificationListener): () => void {
+function subscribeToNotifications(listener: NotificationListener): () => void {
   function handleResponse(response: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     if (response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER) {

@@ -4,8 +4,7 @@ import { cacheSuccess } from "@/lib/cache-success";
 import type { RuntimeLoader } from "@/runtime/app-runtime";
 
 import type { TaskSeed } from "../../test/factories";
-import { createFakeStorage, type FakeStorage } from "../../test/fake-storage";
-import { openTestCore, seedTasks } from "../../test/test-core";
+import { openTestCore, readSavedTask, seedTasks } from "../../test/test-core";
 import { createTestRuntime } from "../../test/test-runtime";
 import { createWidgetAdapter, registerWidgetTask } from "./widget";
 
@@ -69,11 +68,6 @@ function createClickEvent(accessibilityLabel: string) {
     clickAction: view.clickAction,
     clickActionData: JSON.stringify(view.clickActionData),
   };
-}
-
-async function readSavedTask(storage: FakeStorage, id: string) {
-  const core = await openTestCore([], createFakeStorage(storage.values));
-  return core.tasks.getTask(id);
 }
 
 test("a new widget displays today's tasks and the Collected count", async () => {

@@ -1,4 +1,4 @@
-import { hasErrorCode } from "./sync-store";
+import { hasSyncErrorCode } from "./sync-store";
 
 const MAX_BATCH_SIZE = 200;
 
@@ -15,7 +15,7 @@ export async function sendInBatches<Item>(
       await sendBatch(batch);
       startIndex += batch.length;
     } catch (error) {
-      if (!hasErrorCode(error, "batch-too-large") || batch.length === 1) throw error;
+      if (!hasSyncErrorCode(error, "batch-too-large") || batch.length === 1) throw error;
       batchSize = Math.ceil(batch.length / 2);
     }
   }

@@ -1,7 +1,7 @@
 import { applyRemoteChanges, type RemoteChanges } from "./apply-remote-changes";
 import { loadReplaceableDoneCopies } from "./done-copies";
 import type { SyncContext } from "./sync-context";
-import { hasErrorCode } from "./sync-store";
+import { hasSyncErrorCode } from "./sync-store";
 import { verifyZone } from "./zone";
 
 // A merge of many records rewrites most storage partitions, so one merge covers several pages.
@@ -12,7 +12,7 @@ export async function downloadChanges(context: SyncContext): Promise<void> {
   try {
     await mergeAllPages(context);
   } catch (error) {
-    if (!hasErrorCode(error, "token-expired")) throw error;
+    if (!hasSyncErrorCode(error, "token-expired")) throw error;
     await startRefetch(context);
     await mergeAllPages(context);
   }

@@ -1,7 +1,7 @@
 import { downloadChanges } from "./download";
 import { purgeRemoteTombstones } from "./purge";
 import type { SyncContext } from "./sync-context";
-import { hasErrorCode } from "./sync-store";
+import { hasSyncErrorCode } from "./sync-store";
 import { uploadOutbox } from "./upload";
 import { connectZone } from "./zone";
 
@@ -21,7 +21,7 @@ export async function runSyncCycle(context: SyncContext, onConnect?: () => void)
       await purgeRemoteTombstones(context);
       return;
     } catch (error) {
-      const hasServerChanged = hasErrorCode(
+      const hasServerChanged = hasSyncErrorCode(
         error,
         "conflict",
         "record-not-found",

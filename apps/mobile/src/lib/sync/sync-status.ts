@@ -1,5 +1,5 @@
 import type { SkippedRecord } from "./sync-context";
-import { hasErrorCode } from "./sync-store";
+import { hasSyncErrorCode } from "./sync-store";
 import { AccountChangedError } from "./zone";
 
 export type SyncPhase =
@@ -16,8 +16,8 @@ export type SyncStatus = { phase: SyncPhase; skippedRecords: readonly SkippedRec
 
 export function getFailurePhase(error: unknown): SyncPhase {
   if (error instanceof AccountChangedError) return "account-changed";
-  if (hasErrorCode(error, "offline")) return "offline";
-  if (hasErrorCode(error, "signed-out")) return "signed-out";
-  if (hasErrorCode(error, "quota-exceeded")) return "storage-full";
+  if (hasSyncErrorCode(error, "offline")) return "offline";
+  if (hasSyncErrorCode(error, "signed-out")) return "signed-out";
+  if (hasSyncErrorCode(error, "quota-exceeded")) return "storage-full";
   return "failed";
 }

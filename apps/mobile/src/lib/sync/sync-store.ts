@@ -28,7 +28,7 @@ export class SyncStoreError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: SyncErrorCode[]): boolean {
+export function hasSyncErrorCode(error: unknown, ...codes: SyncErrorCode[]): boolean {
   return error instanceof SyncStoreError && codes.includes(error.code);
 }
 

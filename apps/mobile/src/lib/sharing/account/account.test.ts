@@ -128,14 +128,21 @@ test("sign-out empties the queue and marks a queued task as not sent", async () 
   });
 });
 
-test("sign-out clears the Inbox, and the next sign-in fetches it again", async () => {
+test("sign-out clears the Inbox", async () => {
   const { recipient } = await setUpPendingShare();
 
   await recipient.sharing.account.signOut();
+
   expect(listInboxTitles(recipient)).toEqual([]);
+});
+
+test("signing in again fetches the Inbox", async () => {
+  const { recipient } = await setUpPendingShare();
+  await recipient.sharing.account.signOut();
 
   await recipient.sharing.account.signIn(MAYA.email, VALID_CODE);
   await deliverUpdates();
+
   expect(listInboxTitles(recipient)).toEqual(["Book the venue"]);
 });
 
