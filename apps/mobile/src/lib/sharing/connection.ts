@@ -66,6 +66,9 @@ export function openConnection(context: SharingContext, accountId: string): Conn
     subscribeToBackground(scheduler.flushQueue),
     context.queue.subscribeToWrites(scheduleSend),
     context.undo.store.subscribe(scheduler.flushQueue),
+    context.feed.subscribe(({ cursor }) => {
+      if (cursor === null) void scheduler.refreshShares();
+    }),
   ];
   startUpdates();
 

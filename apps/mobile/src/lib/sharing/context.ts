@@ -29,7 +29,7 @@ export type SharingContext = AppCore &
     shareCache: RecordStore<Share>;
     /** Sent shares whose task was deleted, taken back or reassigned. */
     revokedShares: RecordStore<z.infer<typeof revokedShareSchema>>;
-    /** `cursor` is `null` until the first fetch after sign-in. */
+    /** A `null` cursor fetches every share: after sign-in, or the import of an old backup. */
     feed: StoreApi<{ cursor: string | null }>;
   };
 

@@ -72,6 +72,20 @@ export function reconcileCommit(context: SharingContext, { origin, changes }: Co
     }
   }
   reconcileTasks(context, sharedTasks, editedFieldsByTaskId);
+
+  if (origin === "import" && sharedTasks.some((task) => hasPurgedShare(context, task))) {
+    // The cursor is past the share's last change, so only a complete fetch returns it.
+    context.feed.setState({ cursor: null });
+  }
+}
+
+/** Whether `task` still shows a share as open that has closed and left the cache. */
+function hasPurgedShare({ session, shareCache }: SharingContext, { share }: SharedTask): boolean {
+  return (
+    share.accountId === session.getAccountId() &&
+    (share.status === "pending" || share.status === "accepted") &&
+    !shareCache.getRecord(share.id)
+  );
 }
 
 /**

@@ -19,7 +19,7 @@ export function cacheShares(
   const changedShares = shares.filter(
     (share) => share.revision > (shareCache.getRecord(share.id)?.revision ?? 0),
   );
-  // The first fetch after sign-in replays the account's whole history.
+  // A fetch without a cursor replays the account's whole history.
   if (feed.getState().cursor !== null) presentNotifications(context, accountId, changedShares);
   shareCache.putRecords(changedShares);
 }

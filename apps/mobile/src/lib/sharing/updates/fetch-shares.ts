@@ -31,7 +31,8 @@ export async function fetchShares(
     if (signal.aborted) return;
     applyShares(context, accountId, shares);
   }
-  if (cursor !== previousCursor) context.feed.setState({ cursor });
+  const wasCursorReset = context.feed.getState().cursor !== previousCursor;
+  if (!wasCursorReset && cursor !== previousCursor) context.feed.setState({ cursor });
 }
 
 export function purgeClosedShares({ shareCache, revokedShares }: SharingContext): void {
