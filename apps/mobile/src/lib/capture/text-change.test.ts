@@ -14,6 +14,7 @@ test.each([
   "Milk\u2028Eggs",
   "\n  Milk  \n\n\tEggs",
   "- Milk\n• Eggs\n- ",
+  "+ Milk\n* Eggs",
   "1. Milk\n2) Eggs",
   "- [ ] Milk\n☐ Eggs",
 ])("the paste %j has the lines Milk and Eggs", (text) => {

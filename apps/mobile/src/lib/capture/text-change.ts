@@ -1,6 +1,6 @@
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
 // A bullet, a number or a check box, as notes apps and Markdown write them.
-const LIST_MARKER_PATTERN = /^(?:(?:[-*•◦▪☐]|\d{1,3}[.)]|\[ ?\])(?:\s+|$))+/;
+const LIST_MARKER_PATTERN = /^(?:(?:[-*+•◦▪☐]|\d{1,3}[.)]|\[ ?\])(?:\s+|$))+/;
 
 export type TextChange = { kind: "edit" } | { kind: "return" } | { kind: "paste"; lines: string[] };
 
