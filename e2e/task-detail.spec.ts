@@ -88,3 +88,15 @@ test("Discard drops text that was too long to save", async ({ page }) => {
 
   await expect(page.getByRole("textbox", { name: "Add subtask" })).toHaveValue("");
 });
+
+test("on a tablet, selecting another task asks about unsaved text", async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openApp(page, { seed: { tasks: [task, { title: "Buy stamps" }] } });
+  const list = new ListPage(page);
+  await list.openDetail(task.title);
+  await page.getByRole("textbox", { name: "Add subtask" }).fill(OVERLONG_SUBTASK);
+  await list.openDetail("Buy stamps");
+  await page.getByRole("button", { name: "Keep editing" }).tap();
+
+  await expect(page.getByRole("textbox", { name: "Add subtask" })).toHaveValue(OVERLONG_SUBTASK);
+});
