@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { TaskSeed } from "../../../test/factories";
 import { renderWithRuntime } from "../../../test/render-app";
@@ -47,12 +47,31 @@ test("a query without a match says so", async () => {
   expect(screen.getByText("No matching tasks")).toBeOnTheScreen();
 });
 
-test("a retry after a failed load shows the tasks", async () => {
+async function renderUnreadableHistory() {
   jest.useFakeTimers();
   const runtime = await createTestRuntime();
   jest.spyOn(runtime.tasks, "loadArchive").mockRejectedValue(new Error("I/O error"));
   await renderWithRuntime(<HistoryScreen />, { runtime, tasks: TASKS });
+  return runtime;
+}
+
+test("a retry after a failed load shows the tasks", async () => {
+  const runtime = await renderUnreadableHistory();
   jest.mocked(runtime.tasks.loadArchive).mockRestore();
   fireEvent.press(await screen.findByRole("button", { name: "Try again" }));
   expect(await findRow()).toBeOnTheScreen();
+});
+
+test("an unreadable History can be exported", async () => {
+  const runtime = await renderUnreadableHistory();
+  const shareFile = jest.spyOn(runtime.adapters.files, "shareFile");
+  fireEvent.press(await screen.findByRole("button", { name: "Export a copy" }));
+  await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
+});
+
+test("a failed export of an unreadable History says so", async () => {
+  const runtime = await renderUnreadableHistory();
+  jest.spyOn(runtime.adapters.files, "shareFile").mockRejectedValue(new Error("I/O error"));
+  fireEvent.press(await screen.findByRole("button", { name: "Export a copy" }));
+  expect(await screen.findByText(/The copy couldn’t be made/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { TabScreen } from "@/components/TabScreen";
 import { createHistory } from "@/lib/history/history";
 import { useRuntime } from "@/runtime/runtime-context";
+import { ExportCopyButton } from "@/screens/shell/ExportCopyButton";
 
 import { HistoryMessage } from "./HistoryMessage";
 import { HistorySkeleton } from "./HistorySkeleton";
@@ -36,6 +37,7 @@ export function HistoryScreen(): ReactElement {
           tone="error"
         >
           <Button label="Try again" onPress={history.loadEntries} />
+          <ExportCopyButton adapters={runtime.adapters} />
         </HistoryMessage>
       )}
     </TabScreen>

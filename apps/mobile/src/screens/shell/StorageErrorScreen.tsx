@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { FieldError } from "@/components/FieldError";
-import { exportRawStorage } from "@/lib/import-export/export-raw-storage";
 import type { StorageReadFailure } from "@/lib/storage/storage-read-error";
 import type { PlatformAdapters } from "@/runtime/platform-adapters";
 
+import { ExportCopyButton } from "./ExportCopyButton";
 import { MessageScreen } from "./MessageScreen";
 
 const EXPLANATIONS = {
@@ -35,37 +35,21 @@ export function StorageErrorScreen({
   adapters,
   onRetry,
 }: StorageErrorScreenProps): ReactElement {
-  const [pendingAction, setPendingAction] = useState<"retry" | "export" | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const [retryStatus, setRetryStatus] = useState<"idle" | "pending" | "failed">("idle");
 
   async function retryLoad(): Promise<void> {
-    setPendingAction("retry");
-    setError(null);
+    setRetryStatus("pending");
     await onRetry();
-    setError("That didn’t work. Export a copy before you reinstall Offhand.");
-    setPendingAction(null);
-  }
-
-  async function exportCopy(): Promise<void> {
-    setPendingAction("export");
-    setError(null);
-    await exportRawStorage(adapters).catch(() =>
-      setError("The copy couldn’t be made. Restart your device and try again."),
-    );
-    setPendingAction(null);
+    setRetryStatus("failed");
   }
 
   return (
     <MessageScreen {...EXPLANATIONS[reason]}>
-      <Button isLoading={pendingAction === "retry"} label="Try again" onPress={retryLoad} />
-      <Button
-        icon="share-outline"
-        isLoading={pendingAction === "export"}
-        label="Export a copy"
-        onPress={exportCopy}
-        variant="secondary"
-      />
-      {error ? <FieldError message={error} /> : null}
+      <Button isLoading={retryStatus === "pending"} label="Try again" onPress={retryLoad} />
+      <ExportCopyButton adapters={adapters} />
+      {retryStatus === "failed" && (
+        <FieldError message="That didn’t work. Export a copy before you reinstall Offhand." />
+      )}
     </MessageScreen>
   );
 }
