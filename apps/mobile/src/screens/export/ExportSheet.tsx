@@ -6,7 +6,9 @@ import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { Sheet } from "@/components/Sheet";
 import { createExportFile, type ExportFormat } from "@/lib/import-export/export-data";
+import { StorageReadError } from "@/lib/storage/storage-read-error";
 import { useRuntime } from "@/runtime/runtime-context";
+import { ExportCopyButton } from "@/screens/shell/ExportCopyButton";
 import { useTheme } from "@/theme";
 
 import { goBack } from "../shell/navigation";
@@ -26,33 +28,35 @@ const EXPORT_OPTIONS = [
   },
 ] as const;
 
+const FAILURE_MESSAGES = {
+  read: "Your history couldn’t be read. You can still export a copy of everything on this device.",
+  write: "The file couldn’t be created. Check that this device has free space, then try again.",
+};
+
 export function ExportSheet(): ReactElement {
   const runtime = useRuntime();
   const { colors } = useTheme();
   const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<"read" | "write" | null>(null);
 
   async function shareExport(format: ExportFormat): Promise<void> {
     if (pendingFormat) return;
     setPendingFormat(format);
-    setHasFailed(false);
+    setFailure(null);
     try {
       await runtime.adapters.files.shareFile(await createExportFile(runtime, format));
-    } catch {
-      setHasFailed(true);
+    } catch (error) {
+      setFailure(error instanceof StorageReadError ? "read" : "write");
     }
     setPendingFormat(null);
   }
 
   return (
     <Sheet title="Export" subtitle="Your list and your history" onClose={goBack}>
-      {hasFailed && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="error"
-          message="The file couldn’t be created. Check that this device has free space, then try again."
-        />
+      {failure && (
+        <Banner icon="alert-circle-outline" tone="error" message={FAILURE_MESSAGES[failure]} />
       )}
+      {failure === "read" && <ExportCopyButton adapters={runtime.adapters} />}
       <Card variant="inset">
         {EXPORT_OPTIONS.map(({ format, ...row }) => (
           <CardRow
