@@ -1,4 +1,4 @@
-import { listActiveTitles, openTestCore } from "../../../test/test-core";
+import { listActiveTitles, openTestCore, relaunchTestCore } from "../../../test/test-core";
 
 test("a new task goes to the top of Collected", async () => {
   const core = await openTestCore([{ title: "Older" }]);
@@ -94,4 +94,18 @@ test("a date after the year 9999 is refused", async () => {
   const { taskActions } = await openTestCore([{ id: "a" }]);
   const schedule = { dueAt: "32027-01-08T00:00", hasTime: false, reminderOn: false };
   expect(() => taskActions.scheduleTask("a", schedule)).toThrow("year 9999");
+});
+
+test("restoring one done copy on two devices gives one task id", async () => {
+  const phone = await openTestCore([
+    { id: "a", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } },
+  ]);
+  const [, doneCopyChange] = phone.taskActions.completeTask("a");
+  const tablet = await relaunchTestCore(phone);
+  await tablet.tasks.loadArchive();
+
+  const [phoneChange] = phone.taskActions.restoreTask(doneCopyChange!.id);
+  const [tabletChange] = tablet.taskActions.restoreTask(doneCopyChange!.id);
+
+  expect(tabletChange!.id).toBe(phoneChange!.id);
 });

@@ -1,5 +1,5 @@
 import { toLocalDate, type LocalDate } from "../dates/local-date";
-import { createId } from "../ids";
+import { createId, deriveId } from "../ids";
 import type { CommitOrigin } from "./commit";
 import { archiveTask, completeTask, restoreTask } from "./completion";
 import { assertWithinLimits } from "./limits";
@@ -135,7 +135,10 @@ export function createTaskActions(tasks: TaskStore): TaskActions {
     restoreTask(id) {
       const task = tasks.getTask(id);
       if (!task) return [];
-      const restored = restoreTask(task, createId());
+      // Derived, so that restoring a done copy on two devices gives one task. The id is taken if
+      // an import brought back a copy that was restored before.
+      const derivedId = deriveId("restored-copy", id);
+      const restored = restoreTask(task, tasks.getTask(derivedId) ? createId() : derivedId);
       return tasks.commitEdit({
         tasks: [restored],
         deletedTaskIds: restored.id === id ? [] : [id],
