@@ -214,3 +214,20 @@ test("a time that was sent from another time zone is not sent again", async () =
     { dueAt: "2027-01-16T23:00:00.000Z", hasTime: true },
   ]);
 });
+
+test("a completion fetched before its restoration has synced does not duplicate the task", async () => {
+  const { phone, tablet, shareId, taskId } = await receiveShareOnPair();
+  phone.sharing.inbox.acceptShare(shareId);
+  phone.taskActions.setRepeatPattern(taskId, DAILY);
+  await refreshDevices(phone, tablet);
+  const [, doneCopy] = phone.taskActions.completeTask(taskId);
+  await phone.sharing.flushPendingWork();
+  jest.setSystemTime(new Date("2027-01-08T09:00"));
+  phone.taskActions.restoreTask(doneCopy!.id);
+  jest.setSystemTime(new Date("2027-01-08T10:00"));
+
+  await tablet.sharing.refreshShares();
+  await refreshDevices(phone, tablet, phone);
+
+  expect(phone.tasks.getTask(doneCopy!.id)).toBeUndefined();
+});

@@ -20,7 +20,10 @@ test("a person arrives on the other device", async () => {
   phone.tasks.commitEdit({ people: [person] });
   await syncDevices(phone, tablet);
 
-  expect(tablet.tasks.store.getState().people.get("maya")).toEqual(person);
+  expect(tablet.tasks.store.getState().people.get("maya")).toEqual({
+    ...person,
+    updatedAt: "2027-01-08T14:00:00.001Z",
+  });
 });
 
 test("the first sync keeps the tasks of both devices", async () => {

@@ -76,7 +76,7 @@ export async function openTaskStore(database: Database): Promise<TaskStore> {
     const state = store.getState();
     const now = new Date();
     const getTimestamp: TimestampSource = (previous) =>
-      getNextTimestamp(previous, origin === "share" && previous ? new Date(previous) : now);
+      getNextTimestamp(previous, origin === "share" ? new Date(previous) : now);
 
     const stampedEdit: Edit = {
       deletedTaskIds: edit.deletedTaskIds,

@@ -3,13 +3,12 @@ import type { Task, TaskChange, TaskRecord, Tombstone } from "./model";
 
 export type VersionedRecord = { id: string; updatedAt: Instant };
 
-/** Computes a changed record's timestamp from its previous one, if it has any. */
-export type TimestampSource = (previous: Instant | undefined) => Instant;
+/** Computes a changed record's timestamp from its previous one. */
+export type TimestampSource = (previous: Instant) => Instant;
 
 /** Returns `max(now, previous + 1 ms)`, so an edit beats the version it was made on. */
-export function getNextTimestamp(previous: Instant | undefined, now: Date): Instant {
-  const earliestTime = previous ? Date.parse(previous) + 1 : 0;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+export function getNextTimestamp(previous: Instant, now: Date): Instant {
+  return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
 }
 
 export function toTaskRecord({ subtasks, repeatRule, ...record }: Task): TaskRecord {
@@ -37,7 +36,7 @@ export function stampRecord<Value extends VersionedRecord>(
   getTimestamp: TimestampSource,
 ): Value {
   if (before && listChangedFields(before, after).length === 0) return before;
-  const previous = before?.updatedAt ?? tombstones.get(after.id)?.deletedAt;
+  const previous = before?.updatedAt ?? tombstones.get(after.id)?.deletedAt ?? after.updatedAt;
   return { ...after, updatedAt: getTimestamp(previous) };
 }
 
