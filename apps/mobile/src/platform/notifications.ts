@@ -9,7 +9,7 @@ import type {
   SystemNotification,
 } from "@/lib/reminders/notification-adapter";
 import type { DevicePushToken } from "@/lib/reminders/notification-service";
-import { waitWithTimeout } from "@/lib/wait-with-timeout";
+import { raceWithTimeout } from "@/lib/timeout";
 
 import { OffhandReminders } from "../../modules/offhand-reminders";
 import {
@@ -118,13 +118,10 @@ async function getPermissions(): Promise<NotificationPermissions> {
 }
 
 async function getDevicePushToken(): Promise<DevicePushToken | null> {
-  let pushToken: DevicePushToken | null = null;
-  const request = Notifications.getDevicePushTokenAsync().then(({ data }) => {
-    pushToken = { platform: Platform.OS === "ios" ? "ios" : "android", token: data };
-  });
+  const request = Notifications.getDevicePushTokenAsync();
   // Offline, iOS never answers. Android rejects in a build without Firebase.
-  await waitWithTimeout(request, PUSH_TOKEN_TIMEOUT_MS).catch(() => undefined);
-  return pushToken;
+  const token = await raceWithTimeout(request, PUSH_TOKEN_TIMEOUT_MS, () => null).catch(() => null);
+  return token && { platform: Platform.OS === "ios" ? "ios" : "android", token: token.data };
 }
 
 function subscribeToNotifications(listener: NotificationListener): () => void {

@@ -4,7 +4,7 @@ import { subscribeToBackground, subscribeToForeground } from "../app-state";
 import { subscribeToReconnect } from "../connectivity";
 import type { AppCore, Feature } from "../core";
 import type { Commit } from "../tasks/commit";
-import { waitWithTimeout } from "../wait-with-timeout";
+import { waitWithTimeout } from "../timeout";
 import { createScheduler } from "./scheduler";
 import { openSyncContext, type SyncContext } from "./sync-context";
 import { runSyncCycle } from "./sync-cycle";

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { playSuccessHaptic } from "@/lib/haptics";
 import type { Recipient } from "@/lib/sharing/people/recipients";
-import { waitWithTimeout } from "@/lib/wait-with-timeout";
+import { waitWithTimeout } from "@/lib/timeout";
 import { useRuntime } from "@/runtime/runtime-context";
 import { getDeliveryStatus } from "@/screens/sharing/delivery-status";
 import { goBack } from "@/screens/shell/navigation";

@@ -1,3 +1,4 @@
+import { raceWithTimeout } from "../../timeout";
 import type { SecureStorage } from "../sharing-adapters";
 
 // Android's keystore can hang instead of failing.
@@ -39,11 +40,7 @@ function getKey(userId: string): string {
 }
 
 function rejectOnTimeout<Result>(operation: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Secure storage did not respond within ${STORAGE_TIMEOUT_MS} ms.`)),
-      STORAGE_TIMEOUT_MS,
-    );
-    operation.then(resolve, reject).finally(() => clearTimeout(timer));
+  return raceWithTimeout(operation, STORAGE_TIMEOUT_MS, () => {
+    throw new Error(`Secure storage did not respond within ${STORAGE_TIMEOUT_MS} ms.`);
   });
 }

@@ -4,7 +4,7 @@ import type { Share } from "@/api/types";
 import { DAY_MS, type Instant } from "../../dates/local-date";
 import type { SharedTask } from "../../tasks/delegation";
 import { isShareOpen } from "../../tasks/share-state";
-import { waitWithTimeout } from "../../wait-with-timeout";
+import { waitWithTimeout } from "../../timeout";
 import type { AccountScope, SharingContext } from "../context";
 import { indexSharedTasks } from "../shared-tasks";
 import { applyShares, cacheShares } from "./apply-shares";
