@@ -8,7 +8,7 @@ test("each non-blank line becomes a collected task", async () => {
   ]);
 });
 
-test.each(["- Tea", "• Tea", "12. Tea", "- [ ] Tea"])(
+test.each(["- Tea", "+ Tea", "• Tea", "☐ Tea", "12. Tea", "- [ ] Tea"])(
   "the marker of %j is dropped",
   async (line) => {
     expect((await readTestFile("list.md", line)).tasks).toMatchObject([{ title: "Tea" }]);
