@@ -1,7 +1,7 @@
 import { toLocalDate, type LocalDate } from "../dates/local-date";
 import { mergeIntoOrder } from "../merge-into-order";
+import { normalizeSearchText } from "../search-text";
 import type { Task, TaskChange } from "../tasks/model";
-import { normalizeSearchText } from "./search-text";
 
 /** An archived task with the values that sorting, grouping and searching need, computed once. */
 export type HistoryEntry = {

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
 import { buildTask, type TaskSeed } from "../../../test/factories";
+import { parseSearchTerms } from "../search-text";
 import { createEntries } from "./entries";
 import { createIncrementalSearch, getNoteExcerpt, searchEntries } from "./search";
-import { parseSearchTerms } from "./search-text";
 
 function searchTitles(seeds: TaskSeed[], query: string) {
   const entries = createEntries(seeds.map(buildTask));

@@ -1,6 +1,6 @@
+import { normalizeSearchText } from "../search-text";
 import type { Task } from "../tasks/model";
 import type { HistoryEntry } from "./entries";
-import { normalizeSearchText } from "./search-text";
 
 const EXCERPT_WORD_COUNT = 12;
 

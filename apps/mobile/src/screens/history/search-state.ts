@@ -1,5 +1,5 @@
 import type { HistoryEntry } from "@/lib/history/entries";
-import { parseSearchTerms } from "@/lib/history/search-text";
+import { parseSearchTerms } from "@/lib/search-text";
 
 type SearchState = {
   query: string;

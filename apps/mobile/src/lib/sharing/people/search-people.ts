@@ -1,4 +1,4 @@
-import { normalizeSearchText, parseSearchTerms } from "../../history/search-text";
+import { normalizeSearchText, parseSearchTerms } from "../../search-text";
 import { compareStrings } from "../../tasks/ordering";
 import type { Contact } from "../sharing-adapters";
 
