@@ -10,13 +10,14 @@ import { formatTaskAsText } from "@/lib/sharing/share-text";
 import type { Task } from "@/lib/tasks/model";
 import { useRuntime } from "@/runtime/runtime-context";
 import { goBack } from "@/screens/shell/navigation";
+import { useDelegate } from "@/screens/shell/use-delegate";
 
 import { PickerMessage } from "./PickerMessage";
 
 export function SendAsTextSheet({ task }: { task: Task }): ReactElement {
-  const { sharing, tasks, clock } = useRuntime();
+  const { sharing, clock } = useRuntime();
   const today = useStore(clock, (state) => state.today);
-  const person = useStore(tasks.store, (state) => state.people.get(task.delegateId ?? ""));
+  const person = useDelegate(task);
   const name = getFirstName(person?.displayName ?? UNKNOWN_NAME);
 
   return (

@@ -6,6 +6,7 @@ import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
+import { pluralizeNoun } from "@/components/format-count";
 import { useRuntime } from "@/runtime/runtime-context";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -49,7 +50,7 @@ export function SectionHeader({
     <View style={styles.header} testID={`${section}-header`}>
       <Pressable
         aria-expanded={!isCollapsed}
-        aria-label={`${title}, ${count} ${count === 1 ? "task" : "tasks"}`}
+        aria-label={`${title}, ${count} ${pluralizeNoun(count, "task")}`}
         onPress={() => setSectionCollapsed(settings, section, !isCollapsed)}
         style={styles.toggle}
       >

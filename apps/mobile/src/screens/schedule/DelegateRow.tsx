@@ -1,22 +1,17 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { CardRow } from "@/components/CardRow";
 import type { Task } from "@/lib/tasks/model";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useDelegate } from "@/screens/shell/use-delegate";
 
 export function DelegateRow({ task, onPress }: { task: Task; onPress: () => void }): ReactElement {
-  const { tasks } = useRuntime();
-  const personName = useStore(
-    tasks.store,
-    (state) => state.people.get(task.delegateId ?? "")?.displayName,
-  );
+  const person = useDelegate(task);
   return (
     <CardRow
       icon="person-outline"
       label="Delegate"
       onPress={onPress}
-      value={personName ?? "Nobody"}
+      value={person?.displayName ?? "Nobody"}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { CardRow } from "@/components/CardRow";
 import { Chip } from "@/components/Chip";
@@ -8,6 +7,7 @@ import { UNKNOWN_NAME } from "@/lib/sharing/people/names";
 import type { Task } from "@/lib/tasks/model";
 import { useRuntime } from "@/runtime/runtime-context";
 import { useSession } from "@/screens/account/use-session";
+import { useDelegate } from "@/screens/shell/use-delegate";
 import { useIsLargeText } from "@/theme";
 
 import { CardAvatar } from "./CardAvatar";
@@ -24,10 +24,10 @@ const STATUS_DESCRIPTIONS: Record<DeliveryStatus, string> = {
 };
 
 export function DelegationRows({ task }: { task: Task }): ReactElement {
-  const { sharing, tasks } = useRuntime();
+  const { sharing } = useRuntime();
   const { user } = useSession();
   const isLargeText = useIsLargeText();
-  const person = useStore(tasks.store, (state) => state.people.get(task.delegateId ?? ""));
+  const person = useDelegate(task);
   const { share } = task;
   const name = person?.displayName ?? share?.personName ?? UNKNOWN_NAME;
   const status = getDeliveryStatus(task);

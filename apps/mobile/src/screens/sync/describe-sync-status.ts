@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/Icon";
+import { formatCount } from "@/components/format-count";
 import type { SyncPhase, SyncStatus } from "@/lib/sync/sync-status";
 import type { ColorName } from "@/theme";
 
@@ -49,7 +50,7 @@ export function describeSyncStatus({ phase, skippedRecords }: SyncStatus): Statu
   if (description.hint || skippedCount === 0) return description;
 
   return {
-    label: `${skippedCount.toLocaleString()} ${skippedCount === 1 ? "item" : "items"} not synced`,
+    label: `${formatCount(skippedCount, "item")} not synced`,
     icon: "cloud-outline",
     color: "defer",
     hint: skippedRecords.some((record) => record.reason === "newer-format")

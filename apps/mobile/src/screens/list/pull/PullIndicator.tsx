@@ -11,6 +11,7 @@ import { useStore } from "zustand";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { pluralizeNoun } from "@/components/format-count";
 import { useRuntime } from "@/runtime/runtime-context";
 import { MAX_COMPACT_FONT_SCALE, tones, useTheme } from "@/theme";
 
@@ -28,7 +29,7 @@ type PullIndicatorProps = {
 const FADE_RANGE_PT = [16, 52];
 
 function getLabel(stage: Exclude<PullStage, "idle">, doneCount: number): string {
-  const doneTasks = doneCount === 1 ? "1 done task" : `${doneCount} done tasks`;
+  const doneTasks = `${doneCount} done ${pluralizeNoun(doneCount, "task")}`;
   return {
     pullingDown: "Pull to add a task",
     single: "Release to add a task",
