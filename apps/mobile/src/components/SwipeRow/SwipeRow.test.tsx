@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { Text } from "react-native";
 
 import { swipeRow } from "../../../test/gestures";
+import { advanceTime } from "../../../test/interactions";
 import { createDeleteSwipe, type SwipeAction, SwipeRow, useSwipeGroup } from ".";
 
 jest.mock("expo-haptics", () => ({
@@ -37,10 +38,10 @@ function Rows() {
 }
 
 async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
 }
 
-async function swipe(title: string, fraction: number, options?: { isCancelled: boolean }) {
+async function swipeAndSettle(title: string, fraction: number, options?: { isCancelled: boolean }) {
   await swipeRow(screen.getByText(title), fraction, options);
   await finishAnimations();
 }
@@ -55,17 +56,17 @@ test("a closed row mounts no pane", () => {
 });
 
 test("a release under the menu threshold closes the row", async () => {
-  await swipe("First", 0.39);
+  await swipeAndSettle("First", 0.39);
   expect(screen.queryByText("Defer")).toBeNull();
 });
 
 test("a release at the menu threshold leaves the menu open", async () => {
-  await swipe("First", 0.4);
+  await swipeAndSettle("First", 0.4);
   expect(screen.getByRole("button", { name: "Defer" })).toBeOnTheScreen();
 });
 
 test.each([0.74, -0.39])("a release at %d of the width triggers nothing", async (fraction) => {
-  await swipe("First", fraction);
+  await swipeAndSettle("First", fraction);
   expect(onAction).not.toHaveBeenCalled();
 });
 
@@ -73,41 +74,41 @@ test.each([
   [0.75, "Done"],
   [-0.4, "Delete"],
 ])("a release at %d of the width triggers %s once", async (fraction, label) => {
-  await swipe("First", fraction);
+  await swipeAndSettle("First", fraction);
   expect(onAction.mock.calls).toEqual([[label]]);
 });
 
 test("a cancelled swipe triggers nothing", async () => {
-  await swipe("First", -0.9, { isCancelled: true });
+  await swipeAndSettle("First", -0.9, { isCancelled: true });
   expect(onAction).not.toHaveBeenCalled();
 });
 
 test("a menu button triggers its action", async () => {
-  await swipe("First", 0.5);
+  await swipeAndSettle("First", 0.5);
   fireEvent.press(screen.getByRole("button", { name: "Defer" }));
   expect(onAction.mock.calls).toEqual([["Defer"]]);
 });
 
 test("swiping an open menu shut does not run on into the opposite action", async () => {
-  await swipe("First", 0.5);
-  await swipe("First", -1);
+  await swipeAndSettle("First", 0.5);
+  await swipeAndSettle("First", -1);
   expect(onAction).not.toHaveBeenCalled();
 });
 
 test("a tap on an open row closes it", async () => {
-  await swipe("First", 0.5);
+  await swipeAndSettle("First", 0.5);
   fireEvent.press(screen.getByRole("button", { name: "Close actions" }));
   await finishAnimations();
   expect(screen.queryByText("Defer")).toBeNull();
 });
 
 test("opening a row closes the other one", async () => {
-  await swipe("First", 0.5);
-  await swipe("Second", 0.5);
+  await swipeAndSettle("First", 0.5);
+  await swipeAndSettle("Second", 0.5);
   expect(screen.getAllByText("Defer")).toHaveLength(1);
 });
 
 test("crossing a threshold plays one haptic", async () => {
-  await swipe("First", 0.5);
+  await swipeAndSettle("First", 0.5);
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,9 +1,6 @@
+import { buildRule } from "../../../test/factories";
 import { setTimeZone } from "../../../test/time-zone";
 import { getFirstOccurrence, getNextOccurrence, type AnchoredPattern } from "./recurrence";
-
-function buildRule(fields: Pick<AnchoredPattern, "freq" | "anchorAt"> & Partial<AnchoredPattern>) {
-  return { interval: 1, weekdays: null, endsAt: null, ...fields };
-}
 
 function listNextDates(rule: AnchoredPattern, count: number) {
   let date = rule.anchorAt.slice(0, 10);

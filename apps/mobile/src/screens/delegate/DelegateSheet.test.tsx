@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { ShareStatusChip } from "@/screens/sharing/ShareStatusChip";
 import { goBack } from "@/screens/shell/navigation";
 
+import { advanceTime, pressControl } from "../../../test/interactions";
 import { renderWithRuntime } from "../../../test/render-app";
 import { loseRequest, setUpParticipants } from "../../../test/sharing-device";
 import { DelegateSheet } from "./DelegateSheet";
@@ -19,8 +20,8 @@ async function renderPicker() {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  pressControl("button", name);
+  await advanceTime(100);
 }
 
 test("a contact is matched by any of their identifiers, and the picker closes", async () => {

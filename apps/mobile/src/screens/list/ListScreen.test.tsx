@@ -9,6 +9,7 @@ import { playRefusalHaptic } from "@/lib/haptics";
 import { emitAppState } from "../../../test/app-state";
 import type { TaskSeed } from "../../../test/factories";
 import { swipeRow } from "../../../test/gestures";
+import { advanceTime } from "../../../test/interactions";
 import { getRowTitles, pressButton, runAccessibilityAction } from "../../../test/list-screen";
 import { renderApp } from "../../../test/render-app";
 import { useMetadataSegments } from "./row/use-metadata-segments";
@@ -26,10 +27,6 @@ const TWO_DAYS = [
   { title: "Monday task", dueAt: "2027-01-11T00:00" },
   { title: "Tuesday task", dueAt: "2027-01-12T00:00" },
 ];
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function foregroundAt(localTime: string) {
   jest.setSystemTime(new Date(localTime));

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useAudioPlayer } from "expo-audio";
 
 import { createFakeNotifications } from "../../../dev/fakes/fake-notifications";
+import { pressControlAndSettle } from "../../../test/interactions";
 import { renderApp, renderWithRuntime } from "../../../test/render-app";
 import { TASK_WITH_REMINDER, waitForReconciliation } from "../../../test/test-reminders";
 import { createTestRuntime } from "../../../test/test-runtime";
@@ -9,16 +10,12 @@ import { NotificationPermissionBanner } from "./NotificationPermissionBanner";
 import { ReminderSettings } from "./ReminderSettings";
 import { SoundSheet } from "./SoundSheet";
 
-function pressControl(role: "button" | "radio", name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 afterEach(() => jest.spyOn(console, "warn").mockRestore());
 
 test("choosing a repeat interval saves it", async () => {
   const { runtime } = await renderWithRuntime(<ReminderSettings />);
 
-  await pressControl("radio", "60 min");
+  await pressControlAndSettle("radio", "60 min");
 
   expect(runtime.settings.getState().nagMinutes).toBe(60);
 });
@@ -26,7 +23,7 @@ test("choosing a repeat interval saves it", async () => {
 test("choosing a sound without a task saves the default sound", async () => {
   const { runtime } = await renderWithRuntime(<SoundSheet />);
 
-  await pressControl("radio", /^Harp/);
+  await pressControlAndSettle("radio", /^Harp/);
 
   expect(runtime.settings.getState().soundId).toBe("harp");
 });
@@ -36,7 +33,7 @@ test("pressing the selected sound plays it again", async () => {
   const { play } = jest.mocked(useAudioPlayer).mock.results[0]?.value;
   play.mockClear();
 
-  await pressControl("radio", /^Chime/);
+  await pressControlAndSettle("radio", /^Chime/);
 
   expect(play).toHaveBeenCalledTimes(1);
 });
@@ -46,7 +43,7 @@ test("choosing Default removes a task's own sound", async () => {
     tasks: [{ id: "dentist", soundId: "harp" }],
   });
 
-  await pressControl("radio", /^Default/);
+  await pressControlAndSettle("radio", /^Default/);
 
   expect(runtime.tasks.getTask("dentist")?.soundId).toBeNull();
 });
@@ -69,7 +66,7 @@ test.each([
   });
   const method = jest.spyOn(notifications, methodName);
 
-  await pressControl("button", buttonName);
+  await pressControlAndSettle("button", buttonName);
 
   expect(method).toHaveBeenCalledTimes(1);
 });
@@ -88,7 +85,7 @@ test("Try again schedules the reminders that the system refused", async () => {
   await act(waitForReconciliation);
   scheduleRequest.mockRestore();
 
-  await pressControl("button", "Try again");
+  await pressControlAndSettle("button", "Try again");
 
   expect(notifications.store.getState().pending).toHaveLength(13);
   expect(screen.queryByText("Some reminders couldn’t be set.")).toBeNull();

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import type { TaskSeed } from "../../../test/factories";
+import { pressControl } from "../../../test/interactions";
 import { renderWithRuntime } from "../../../test/render-app";
 import { RepeatSheet } from "./RepeatSheet";
 import { ScheduleSheet } from "./ScheduleSheet";
@@ -23,10 +24,6 @@ async function renderSheet(sheet: typeof FORM, task: TaskSeed = {}) {
     tasks: [{ id: "task", ...task }],
   });
   return { getTask: () => runtime.tasks.getTask("task") };
-}
-
-function pressControl(role: "button" | "radio" | "checkbox" | "switch", name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
 }
 
 test("a defer preset applies in one tap and closes the sheet", async () => {

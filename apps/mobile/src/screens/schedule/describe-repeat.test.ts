@@ -1,17 +1,7 @@
 import type { AnchoredPattern } from "@/lib/tasks/recurrence";
 
+import { buildRule } from "../../../test/factories";
 import { describeRepeatRule, getRepeatLabel } from "./describe-repeat";
-
-function buildRule(fields: Partial<AnchoredPattern>): AnchoredPattern {
-  return {
-    freq: "weekly",
-    interval: 1,
-    weekdays: null,
-    endsAt: null,
-    anchorAt: "2027-01-12T00:00",
-    ...fields,
-  };
-}
 
 test.each<[Partial<AnchoredPattern>, string]>([
   [{ freq: "daily" }, "Daily"],

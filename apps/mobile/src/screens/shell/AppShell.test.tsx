@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 
 import { emitAppState } from "../../../test/app-state";
+import { advanceTime, pressControlAndSettle } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 import { goToList } from "./navigation";
 
@@ -23,14 +24,6 @@ async function renderShell() {
   return { runtime, deleteTask };
 }
 
-function advanceTime(durationMs: number) {
-  return act(async () => jest.advanceTimersByTime(durationMs));
-}
-
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
-
 function queryUndoButton() {
   return screen.queryByRole("button", { name: "Undo" });
 }
@@ -38,7 +31,7 @@ function queryUndoButton() {
 test("Undo reverses the action", async () => {
   const { runtime, deleteTask } = await renderShell();
   await deleteTask("run");
-  await pressButton("Undo");
+  await pressControlAndSettle("button", "Undo");
   expect(runtime.tasks.getTask("run")?.title).toBe("Run");
 });
 
@@ -66,7 +59,7 @@ test("with a screen reader, Undo stays until it is dismissed", async () => {
   await deleteTask("run");
   await advanceTime(10_000);
   expect(queryUndoButton()).toBeOnTheScreen();
-  await pressButton("Dismiss");
+  await pressControlAndSettle("button", "Dismiss");
   expect(queryUndoButton()).toBeNull();
 });
 
@@ -78,7 +71,7 @@ test("the result of an action is announced", async () => {
 
 test("an unknown link offers the way to the List", async () => {
   const { getUrl } = await renderApp({ url: "/no-such-screen" });
-  await pressButton("Go to your list");
+  await pressControlAndSettle("button", "Go to your list");
   expect(getUrl()).toBe("/");
 });
 
@@ -94,13 +87,13 @@ test.each([
 
 test("Back from a linked task shows the List", async () => {
   await renderApp({ url: "/task/run", tasks: [{ id: "run" }] });
-  await pressButton("Back");
+  await pressControlAndSettle("button", "Back");
   expect(screen.getByRole("tab", { name: "List" })).toBeSelected();
 });
 
 test("a tapped notification closes an open sheet", async () => {
   const { runtime, getUrl } = await renderApp({ url: "/export", tasks: [{ id: "run" }] });
   await act(async () => runtime.reminders.store.setState({ pendingRoute: "/task/run" }));
-  await pressButton("Back");
+  await pressControlAndSettle("button", "Back");
   expect(getUrl()).toBe("/");
 });

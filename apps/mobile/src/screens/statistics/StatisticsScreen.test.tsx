@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../test/interactions";
 import { renderWithRuntime } from "../../../test/render-app";
 import { StatisticsScreen } from "./StatisticsScreen";
 
@@ -23,11 +24,15 @@ test("the figures for open tasks are labelled with their units", async () => {
   expect(screen.getByLabelText("Overdue: 1 task")).toBeOnTheScreen();
 });
 
-test("a press on a bar replaces the total, and a second press brings it back", async () => {
+test("a press on a bar replaces the total", async () => {
   await renderWithRuntime(<StatisticsScreen />, { tasks: TASKS });
-  const bar = screen.getByRole("button", { name: "Yesterday: 1 task" });
-  fireEvent.press(bar);
+  pressControl("button", "Yesterday: 1 task");
   expect(screen.queryByLabelText("Completed: 2 tasks")).toBeNull();
-  fireEvent.press(bar);
+});
+
+test("a second press on a bar restores the total", async () => {
+  await renderWithRuntime(<StatisticsScreen />, { tasks: TASKS });
+  pressControl("button", "Yesterday: 1 task");
+  pressControl("button", "Yesterday: 1 task");
   expect(screen.getByLabelText("Completed: 2 tasks")).toBeOnTheScreen();
 });

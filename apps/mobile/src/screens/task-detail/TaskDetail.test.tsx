@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { emitAppState } from "../../../test/app-state";
 import type { TaskSeed } from "../../../test/factories";
+import { pressControl } from "../../../test/interactions";
 import { renderWithRuntime } from "../../../test/render-app";
 import { refusedDraftStore } from "./refused-drafts";
 import { TaskDetail } from "./TaskDetail";
@@ -26,10 +27,6 @@ function typeText(label: string, text: string) {
 
 function blurField(label: string) {
   fireEvent(screen.getByLabelText(label), "blur");
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
 }
 
 function runAutosaveTimer() {
@@ -138,7 +135,7 @@ test("a subtask can be deleted", async () => {
   const { getTask } = await renderDetail({
     subtasks: [{ title: "Book flights" }, { title: "Pack" }],
   });
-  pressButton("Delete subtask Book flights");
+  pressControl("button", "Delete subtask Book flights");
   expect(getTask()?.subtasks).toMatchObject([{ title: "Pack" }]);
 });
 
@@ -150,8 +147,8 @@ test("checking the last subtask leaves the task open", async () => {
 
 test("cancelling the open-subtask confirmation leaves the task open", async () => {
   const { getTask, onClose } = await renderDetail({ subtasks: [{ title: "Book flights" }] });
-  pressButton("Mark done");
-  pressButton("Cancel");
+  pressControl("button", "Mark done");
+  pressControl("button", "Cancel");
   expect(getTask()?.state).toBe("collected");
   expect(onClose).not.toHaveBeenCalled();
 });
@@ -160,14 +157,14 @@ test("a task without open subtasks is completed without a confirmation", async (
   const { getTask, onClose } = await renderDetail({
     subtasks: [{ title: "Book flights", done: true }],
   });
-  pressButton("Mark done");
+  pressControl("button", "Mark done");
   expect(getTask()?.state).toBe("done");
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test("a done task can be reopened", async () => {
   const { getTask } = await renderDetail({ state: "done" });
-  pressButton("Reopen");
+  pressControl("button", "Reopen");
   expect(getTask()?.state).toBe("collected");
 });
 

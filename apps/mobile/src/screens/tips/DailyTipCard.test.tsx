@@ -2,14 +2,11 @@ import { act, screen } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/lib/dates/local-date";
 
+import { advanceTime } from "../../../test/interactions";
 import { renderWithRuntime } from "../../../test/render-app";
 import { DailyTipCard } from "./DailyTipCard";
 
 const TEN_COLLECTED_TASKS = Array.from({ length: 10 }, () => ({}));
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 test("the card appears only once the list is idle", async () => {
   const isListIdle = jest.fn(() => false);
