@@ -4,7 +4,9 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 
 import { expect, openApp, relaunchApp } from "./support/fixtures";
-import { createUniqueEmail, getButton, submitSignInCode, test } from "./support/sharing";
+import { getButton } from "./support/locators";
+import { createUniqueEmail, submitSignInCode, test } from "./support/sharing";
+import { openTab } from "./support/tabs";
 
 async function requestCode(page: Page, fieldLabel: string, text: string) {
   await page.getByRole("textbox", { name: fieldLabel }).fill(text);
@@ -12,7 +14,7 @@ async function requestCode(page: Page, fieldLabel: string, text: string) {
 }
 
 async function openAccount(page: Page) {
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await page.getByRole("button", { name: "Alex Rivera" }).tap();
 }
 
@@ -86,6 +88,6 @@ test("deleting the account signs out and keeps the tasks", async ({ alex: { page
   await getButton(page.getByRole("alertdialog"), "Delete account").tap();
 
   await expect(page.getByRole("button", { name: "Sign in to share" })).toBeVisible();
-  await page.getByRole("tab", { name: "List" }).tap();
+  await openTab(page, "List");
   await expect(list.getTitles()).toHaveText(["Book the venue"]);
 });

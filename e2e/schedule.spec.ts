@@ -1,6 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { expect, openApp, relaunchApp, test } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import { dragBy } from "./support/touch";
 
 const seed = { tasks: [{ id: "stamps", title: "Buy stamps" }] };
@@ -9,10 +10,6 @@ const FORM_PATH = "/schedule?taskId=stamps&expanded=1";
 
 function getSheet(page: Page): Locator {
   return page.getByRole("dialog", { name: "When?" });
-}
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole("button", { name, exact: true });
 }
 
 async function confirmPicker(page: Page): Promise<void> {

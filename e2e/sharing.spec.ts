@@ -1,11 +1,11 @@
 import { expect } from "./support/fixtures";
+import { getButton } from "./support/locators";
 import { readNotificationState } from "./support/notifications";
 import {
   chooseRecipient,
   createUniqueEmail,
   delegateTask,
   dismissNotification,
-  getButton,
   getNotification,
   listCapturedMessages,
   type Participant,
@@ -13,6 +13,7 @@ import {
   submitSignInCode,
   test,
 } from "./support/sharing";
+import { openTab } from "./support/tabs";
 
 const TITLE = "Book the venue";
 
@@ -120,7 +121,7 @@ test("blocking a sender declines their task and lists them until they are unbloc
   await getButton(maya.page, "Block").tap();
   await expect(alex.list.getRow(TITLE)).toContainText("Maya declined");
 
-  await maya.page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(maya.page, "Settings");
   await maya.page.getByRole("button", { name: "Maya Klein" }).tap();
   await getButton(maya.page, "Blocked people").tap();
   await getButton(maya.page, "Unblock Alex Rivera").tap();

@@ -1,5 +1,6 @@
 import { expect, openApp, relaunchApp, test } from "./support/fixtures";
 import { runSync, updateFakeAccount, updateFakeDevice } from "./support/sync-page";
+import { openTab } from "./support/tabs";
 
 test("sync stays off after a relaunch, and the tasks remain", async ({ page }) => {
   await openApp(page, { path: "/settings", seed: { tasks: [{ title: "Buy stamps" }] } });
@@ -8,7 +9,7 @@ test("sync stays off after a relaunch, and the tasks remain", async ({ page }) =
   await relaunchApp(page, "/settings");
 
   await expect(page.getByRole("switch", { name: "iCloud sync" })).not.toBeChecked();
-  await page.getByRole("tab", { name: "List" }).tap();
+  await openTab(page, "List");
   await expect(page.getByText("Buy stamps")).toBeVisible();
 });
 
@@ -32,6 +33,6 @@ test("a changed iCloud account asks on the List, and merging resumes sync", asyn
 
   await page.getByRole("alertdialog").getByRole("button", { name: "Merge tasks" }).tap();
 
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await expect(page.getByText("Up to date")).toBeVisible();
 });

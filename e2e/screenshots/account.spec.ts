@@ -1,6 +1,7 @@
 import { openApp, test } from "../support/fixtures";
+import { getButton } from "../support/locators";
 import { captureState } from "../support/screenshot";
-import { getButton } from "../support/sharing";
+import { openTab } from "../support/tabs";
 import { ALEX, buildError, openSignedInApp, stubApi } from "./stub-api";
 
 test("sign-in identifier", async ({ page }) => {
@@ -72,7 +73,7 @@ test("sign-in code and name", async ({ page }) => {
 test("account and blocked people", async ({ page }) => {
   const responses = await stubApi(page);
   await openSignedInApp(page);
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await captureState(page, "settings-signed-in");
 
   await page.getByRole("button", { name: "Alex Rivera" }).tap();

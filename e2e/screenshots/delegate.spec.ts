@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { openApp, test } from "../support/fixtures";
 import { ListPage } from "../support/list-page";
+import { getButton } from "../support/locators";
 import { captureState } from "../support/screenshot";
-import { getButton } from "../support/sharing";
 import { openSignedInApp, stubApi } from "./stub-api";
 
 const TASKS = [

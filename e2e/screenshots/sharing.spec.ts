@@ -5,8 +5,9 @@ import type { Share } from "@/api/types";
 import { buildShare } from "../../apps/mobile/test/fake-sharing-server";
 import { test } from "../support/fixtures";
 import { ListPage } from "../support/list-page";
+import { getButton } from "../support/locators";
 import { captureState } from "../support/screenshot";
-import { getButton } from "../support/sharing";
+import { openTab } from "../support/tabs";
 import { buildError, openSignedInApp, stubApi } from "./stub-api";
 
 const PEOPLE = [{ id: "jonas", displayName: "Jonas Tan", phoneE164: "+12025550143" }];
@@ -126,7 +127,7 @@ test("offline and signed out by the server", async ({ page }) => {
   await page.getByText("You were signed out").waitFor();
   await captureState(page, "sharing-session-expired");
 
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await page.getByRole("button", { name: "Sign in again" }).tap();
   await captureState(page, "account-session-expired");
 

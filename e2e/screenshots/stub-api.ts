@@ -4,7 +4,7 @@ import type { Schemas } from "@/api/types";
 
 import { API_URL } from "../support/environment";
 import { openApp, type Seed } from "../support/fixtures";
-import { getButton } from "../support/sharing";
+import { getButton } from "../support/locators";
 
 export const ALEX: Schemas["User"] = {
   id: "alex",

@@ -6,7 +6,7 @@ import { waitForStableDom } from "./stable-dom";
 export { expect };
 
 /** Friday, 09:41 in New York. The clock keeps running from here. */
-export const START_TIME = new Date("2027-01-08T09:41:00-05:00");
+const START_TIME = new Date("2027-01-08T09:41:00-05:00");
 
 export type Seed = {
   tasks?: ({ title: string } & Record<string, unknown>)[];

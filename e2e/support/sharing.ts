@@ -7,6 +7,7 @@ import type { Schemas } from "@/api/types";
 import { API_URL } from "./environment";
 import { test as baseTest, expect, openApp, type Seed } from "./fixtures";
 import { ListPage } from "./list-page";
+import { getButton } from "./locators";
 import { getNotifications } from "./notifications";
 
 type CapturedMessage = { channel: string; body: string };
@@ -41,7 +42,7 @@ export async function listCapturedMessages(recipient: string): Promise<CapturedM
   return response.json();
 }
 
-export async function readSignInCode(identifier: string): Promise<string> {
+async function readSignInCode(identifier: string): Promise<string> {
   const messages = await listCapturedMessages(identifier);
   const code = messages.at(-1)?.body.match(/\d{6}/)?.[0];
   if (!code) throw new Error(`No sign-in code was sent to ${identifier}.`);
@@ -61,10 +62,6 @@ export async function requestAs(
 export async function listServerShares(participant: Participant): Promise<Schemas["Share"][]> {
   const page: Schemas["SharePage"] = await (await requestAs(participant, "GET", "/shares")).json();
   return page.shares;
-}
-
-export function getButton(parent: Page | Locator, name: string): Locator {
-  return parent.getByRole("button", { name, exact: true });
 }
 
 export function getNotification({ page }: Participant, text: string): Locator {

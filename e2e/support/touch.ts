@@ -67,18 +67,6 @@ export async function dragBy(
   await touch.release();
 }
 
-/** Long-presses `target`, then drags it by `offset`. */
-export async function holdAndDragBy(
-  page: Page,
-  target: Locator | Point,
-  offset: Offset,
-): Promise<void> {
-  const touch = await startTouch(page, target);
-  await touch.holdStill();
-  await touch.moveBy(offset);
-  await touch.release();
-}
-
 function createActiveTouch(page: Page, session: CDPSession, initialPosition: Point): ActiveTouch {
   let position = initialPosition;
   return {

@@ -1,7 +1,7 @@
 import { Easing, FadeIn, FadeOut, LinearTransition, ReduceMotion } from "react-native-reanimated";
 
 export const ENTER_DURATION_MS = 260;
-export const EXIT_DURATION_MS = 160;
+const EXIT_DURATION_MS = 160;
 
 const decelerate = Easing.bezier(0.2, 0, 0, 1);
 const accelerate = Easing.bezier(0.4, 0, 1, 1);

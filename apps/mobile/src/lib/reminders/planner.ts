@@ -15,7 +15,7 @@ import { listOccurrences, type Occurrence } from "./occurrences";
 import { createCapacityNotice, createOneShotRequest, createTaskRequest } from "./requests";
 import { getDefaultSound } from "./sounds";
 
-export const MAX_REPEAT_COUNT = 12;
+const MAX_REPEAT_COUNT = 12;
 const RECURRENCE_HORIZON_DAYS = 30;
 // Wall-clock order differs from real order by up to this much when daylight saving changes.
 const DAYLIGHT_SAVING_MARGIN_MS = HOUR_MS;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { KeyValueStorage } from "./key-value-storage";
 import { StorageReadError } from "./storage-read-error";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 export const KEY_PREFIX = "offhand:";
 export const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 const CHUNK_KEY_PATTERN = new RegExp(`^${KEY_PREFIX}(.+)@(\\d+)\\.(\\d+)$`);
