@@ -2,13 +2,21 @@ import { expect, openApp, relaunchApp, test } from "./support/fixtures";
 import { runSync, updateFakeAccount, updateFakeDevice } from "./support/sync-page";
 import { openTab } from "./support/tabs";
 
-test("sync stays off after a relaunch, and the tasks remain", async ({ page }) => {
+test("sync stays off after a relaunch", async ({ page }) => {
   await openApp(page, { path: "/settings", seed: { tasks: [{ title: "Buy stamps" }] } });
   await page.getByRole("switch", { name: "iCloud sync" }).tap();
 
   await relaunchApp(page, "/settings");
 
   await expect(page.getByRole("switch", { name: "iCloud sync" })).not.toBeChecked();
+});
+
+test("turning sync off keeps the tasks", async ({ page }) => {
+  await openApp(page, { path: "/settings", seed: { tasks: [{ title: "Buy stamps" }] } });
+  await page.getByRole("switch", { name: "iCloud sync" }).tap();
+
+  await relaunchApp(page, "/settings");
+
   await openTab(page, "List");
   await expect(page.getByText("Buy stamps")).toBeVisible();
 });

@@ -8,7 +8,15 @@ const OVERDUE_TASKS: Seed = {
   ],
 };
 
-test("the tip card moves overdue tasks to today, and Undo moves them back", async ({ page }) => {
+test("the tip card moves overdue tasks to today", async ({ page }) => {
+  const list = new ListPage(page);
+  await openApp(page, { seed: OVERDUE_TASKS });
+
+  await page.getByRole("button", { name: "Move overdue to today" }).tap();
+  await expect(list.getRows("processed")).toHaveText([/rent.*Today/, /bank.*Today, 4:00/]);
+});
+
+test("Undo restores the dates that the tip card moved", async ({ page }) => {
   const list = new ListPage(page);
   await openApp(page, { seed: OVERDUE_TASKS });
 
