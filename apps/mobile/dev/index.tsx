@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 
 import { AppRoot } from "@/AppRoot";
 import { cacheSuccess } from "@/lib/cache-success";
+import { MANIFEST_KEY } from "@/lib/storage/manifest";
 import { createAppRuntime, type AppRuntime } from "@/runtime/app-runtime";
 import type { PlatformAdapters } from "@/runtime/platform-adapters";
 
@@ -38,7 +39,7 @@ const adapters = {
 const launchParameters = new URLSearchParams(location.search);
 
 const loadRuntime = cacheSuccess(async () => {
-  const isFirstLaunch = (await adapters.storage.getAllKeys()).length === 0;
+  const isFirstLaunch = (await adapters.storage.multiGet([MANIFEST_KEY]))[0]?.[1] === null;
   const runtime = await createAppRuntime(adapters);
   if (isFirstLaunch) await seedScenario(runtime, launchParameters);
   globalThis.offhandRuntime = runtime;

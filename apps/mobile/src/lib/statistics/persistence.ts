@@ -10,7 +10,9 @@ const STATISTICS_PATH = "statistics";
 // Five years of history make partitions of about 10 KB.
 const PARTITION_COUNT = 8;
 
-const recordSchema = z.object({ id: localDateSchema, completed: z.int(), created: z.int() });
+const recordSchema = z.compile(
+  z.object({ id: localDateSchema, completed: z.int(), created: z.int() }),
+);
 
 export async function readDailyStats(database: Database): Promise<DailyStats> {
   const records = await database.readRecords(STATISTICS_PATH, recordSchema);

@@ -98,3 +98,11 @@ test("an unreadable partition can be discarded and written again", async () => {
   await database.flushWrites();
   expect(await database.readRecords("active", z.unknown())).toEqual([{ id: "a" }]);
 });
+
+test("the first write removes a chunk that a crash left behind", async () => {
+  const storage = await createStorageWithTask();
+  storage.values.set("offhand:people@99.0", "[]");
+  const { database } = await openTestCore([{}], storage);
+  await database.flushWrites();
+  expect(storage.values.has("offhand:people@99.0")).toBe(false);
+});

@@ -26,17 +26,19 @@ export type DocumentStore = {
 };
 
 export async function openDocumentStore(storage: KeyValueStorage): Promise<DocumentStore> {
-  const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const storedManifest = await readManifest(storage);
-  if (!storedManifest && storedKeys.length > 0) {
-    throw new Error(`Key ${MANIFEST_KEY} has no value, but ${storedKeys.length} keys exist.`);
+  if (!storedManifest && (await listStoredKeys()).length > 0) {
+    throw new Error(`Key ${MANIFEST_KEY} has no value, but storage is not empty.`);
   }
 
   let manifest = storedManifest ?? EMPTY_MANIFEST;
   let generation = manifest.generation;
-  const unreferencedKeys = new Set(storedKeys);
-  unreferencedKeys.delete(MANIFEST_KEY);
-  for (const key of listKeys(listNames())) unreferencedKeys.delete(key);
+  // A crash before this launch, or a failed write, can leave chunks that no manifest refers to.
+  let mayHaveOrphanedKeys = true;
+
+  async function listStoredKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
 
   function listNames(): string[] {
     return Object.keys(manifest.documents);
@@ -79,27 +81,31 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
     }
 
     const nextManifest = { ...manifest, generation, documents };
+    const replacedKeys = listKeys([...texts.keys()]);
     try {
       if (entries.length > 0) await storage.multiSet(entries);
       await writeManifest(storage, nextManifest);
     } catch (error) {
-      for (const [key] of entries) unreferencedKeys.add(key);
+      mayHaveOrphanedKeys = true;
       throw error;
     }
-    // An interrupted write of an earlier launch may have left these same keys behind.
-    for (const [key] of entries) unreferencedKeys.delete(key);
-    for (const key of listKeys([...texts.keys()])) unreferencedKeys.add(key);
     manifest = nextManifest;
-    await removeUnreferencedKeys();
+    await removeUnreferencedKeys(replacedKeys);
   }
 
-  async function removeUnreferencedKeys(): Promise<void> {
-    if (unreferencedKeys.size === 0) return;
+  async function listUnreferencedKeys(): Promise<string[]> {
+    const referencedKeys = new Set([MANIFEST_KEY, ...listKeys(listNames())]);
+    return (await listStoredKeys()).filter((key) => !referencedKeys.has(key));
+  }
+
+  async function removeUnreferencedKeys(replacedKeys: string[]): Promise<void> {
     try {
-      await storage.multiRemove([...unreferencedKeys]);
-      unreferencedKeys.clear();
+      const keys = mayHaveOrphanedKeys ? await listUnreferencedKeys() : replacedKeys;
+      if (keys.length > 0) await storage.multiRemove(keys);
+      mayHaveOrphanedKeys = false;
     } catch {
       // The write itself is complete, and the next one removes these keys.
+      mayHaveOrphanedKeys = true;
     }
   }
 
