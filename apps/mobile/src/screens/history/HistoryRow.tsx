@@ -6,7 +6,6 @@ import { IconCircle } from "@/components/IconCircle";
 import { Pressable } from "@/components/Pressable";
 import { createDeleteSwipe, type SwipeGroup, SwipeRow } from "@/components/SwipeRow";
 import { Text } from "@/components/Text";
-import { useStableCallback } from "@/components/use-stable-callback";
 import type { HistoryEntry } from "@/lib/history/entries";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
@@ -45,9 +44,6 @@ export const HistoryRow = memo(function HistoryRow({
     command(id);
   }
 
-  // A search reuses rows for other tasks, and a new callback would rebuild each swipe gesture.
-  const deleteCurrentTask = useStableCallback(() => runCommand(deleteTask));
-
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === "restore") runCommand(restoreTask);
     if (nativeEvent.actionName === "delete") runCommand(deleteTask);
@@ -56,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({
   return (
     <SwipeRow
       group={swipeGroup}
-      leftSwipe={createDeleteSwipe(deleteCurrentTask)}
+      leftSwipe={createDeleteSwipe(() => runCommand(deleteTask))}
       testID="history-row"
     >
       <View style={styles.row}>
