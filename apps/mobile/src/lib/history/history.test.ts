@@ -74,9 +74,10 @@ test("a time zone change regroups the days", async () => {
 
 test("a failed load can be retried", async () => {
   const { history, storage } = await openHistory(ARCHIVED_SEEDS);
-  jest.spyOn(storage, "multiGet").mockRejectedValueOnce(new Error("I/O error"));
+  const multiGet = jest.spyOn(storage, "multiGet").mockRejectedValue(new Error("I/O error"));
   await history.loadEntries();
   expect(history.store.getState().status).toBe("failed");
+  multiGet.mockRestore();
   await history.loadEntries();
   expect(history.store.getState().entries).toHaveLength(3);
 });

@@ -45,6 +45,10 @@ export function getDailyStat(dailyStats: DailyStats, date: LocalDate): DailyStat
   return dailyStats[date] ?? { date, completed: 0, created: 0 };
 }
 
+export function sumCompletions(dailyStats: DailyStats): number {
+  return Object.values(dailyStats).reduce((sum, stat) => sum + stat.completed, 0);
+}
+
 export function isEmptyStat(stat: DailyStat): boolean {
   return stat.completed === 0 && stat.created === 0;
 }

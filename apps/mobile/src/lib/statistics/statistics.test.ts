@@ -6,7 +6,7 @@ import { openTestCore, seedTasks } from "../../../test/test-core";
 import { setTimeZone } from "../../../test/time-zone";
 import { DAY_MS, HOUR_MS, toLocalDateTime } from "../dates/local-date";
 import { countDailyStats } from "./daily-stats";
-import { openStatistics } from "./statistics";
+import { CACHE_LOAD_DELAY_MS, openStatistics } from "./statistics";
 
 type TestApp = Awaited<ReturnType<typeof launchApp>>;
 
@@ -75,12 +75,14 @@ test("a done copy counts as completed but not as created", async () => {
     { id: "a", dueAt: "2027-01-08T00:00", repeatRule: { freq: "daily" } },
   ]);
   app.taskActions.completeTask("a");
+  await app.statistics.loadCache();
   expect(getStats(app)["2027-01-08"]).toMatchObject({ completed: 1, created: 1 });
 });
 
 test("clearing done tasks keeps their count", async () => {
   const app = await launchSeededApp([{ state: "done" }]);
   app.taskActions.archiveDoneTasks();
+  await app.statistics.loadCache();
   expect(getCompletedCount(app)).toBe(1);
 });
 
@@ -88,6 +90,7 @@ test("undoing a completion subtracts it", async () => {
   const app = await launchSeededApp([{ id: "a" }, { state: "done" }]);
   app.undo.offerUndo("complete", app.taskActions.completeTask("a"));
   app.undo.applyUndo();
+  await app.statistics.loadCache();
   expect(getCompletedCount(app)).toBe(1);
 });
 
@@ -95,17 +98,40 @@ test("restoring an archived task subtracts from the day of its completion", asyn
   const app = await launchSeededApp([{ ...LATE_EVENING_TASK, id: "a" }, LATE_EVENING_TASK]);
   await app.tasks.loadArchive();
   app.taskActions.restoreTask("a");
+  await app.statistics.loadCache();
   expect(getCompletedCount(app, "2027-01-05")).toBe(1);
 });
 
-test("launch has the totals without reading the archive", async () => {
+test("launch has only today's totals", async () => {
+  const app = await launchSeededApp([LATE_EVENING_TASK, { state: "archived" }]);
+  expect(getStats(app)).toEqual({ "2027-01-08": { date: "2027-01-08", completed: 1, created: 2 } });
+});
+
+test("a commit before the cache has loaded applies to the stored totals", async () => {
+  const doneTask = { ...LATE_EVENING_TASK, id: "a", state: "done" } as const;
+  const app = await launchSeededApp([doneTask, LATE_EVENING_TASK]);
+  app.taskActions.deleteTask("a");
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getCompletedCount(app, "2027-01-05")).toBe(1);
+});
+
+test("a commit before the cache has loaded causes no rebuild at the next launch", async () => {
+  const app = await launchSeededApp([{ id: "a" }]);
+  app.taskActions.completeTask("a");
+  await jest.advanceTimersByTimeAsync(0);
+  expect((await relaunchApp(app)).tasks.store.getState().isArchiveLoaded).toBe(false);
+});
+
+test("earlier days load after launch without reading the archive", async () => {
   const app = await launchSeededApp([LATE_EVENING_TASK]);
+  await jest.advanceTimersByTimeAsync(CACHE_LOAD_DELAY_MS);
   expect(getCompletedCount(app, "2027-01-05")).toBe(1);
   expect(app.storage.readKeys.filter((key) => key.includes("archive"))).toEqual([]);
 });
 
 test("an edit that changes no total leaves the cache untouched", async () => {
   const app = await launchSeededApp([{ id: "a" }]);
+  await app.statistics.loadCache();
   const statsBefore = getStats(app);
   app.taskActions.renameTask("a", "Renamed");
   expect(getStats(app)).toBe(statsBefore);
@@ -121,7 +147,7 @@ test("with five years of history, a completion writes less than 32 KB", async ()
   expect(app.storage.writtenBytes).toBeLessThan(32_000);
 });
 
-test.each([0, 1, 2, 3, 4])(
+test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
   "a crash after %i writes of a completion leaves the cache equal to a recount",
   async (writeCount) => {
     const app = await launchSeededApp([{ id: "a" }]);
@@ -129,6 +155,7 @@ test.each([0, 1, 2, 3, 4])(
     app.taskActions.completeTask("a");
     await jest.advanceTimersByTimeAsync(0);
     const relaunchedApp = await launchApp(createFakeStorage(app.storage.values));
+    await relaunchedApp.statistics.loadCache();
     expect(getStats(relaunchedApp)).toEqual(await recountStoredTasks(relaunchedApp));
   },
 );
@@ -153,9 +180,20 @@ test("merging a task that the unloaded archive already holds counts it once", as
   expect(getCompletedCount(app, "2027-01-05")).toBe(1);
 });
 
+test("a merge that reopens a task of the unloaded archive subtracts it once the archive loads", async () => {
+  const app = await launchSeededApp([{ ...LATE_EVENING_TASK, id: "a" }]);
+  app.tasks.commitRecords({ tasks: [buildTask({ id: "a" })] }, "sync");
+  await app.tasks.loadArchive();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getCompletedCount(app, "2027-01-05")).toBe(0);
+});
+
 test("a damaged cache is replaced by a recount", async () => {
   const storage = copyStorageWithDamage(await launchSeededApp([LATE_EVENING_TASK]), "statistics");
-  const app = await relaunchApp(await launchApp(storage));
+  const damagedApp = await launchApp(storage);
+  await jest.advanceTimersByTimeAsync(CACHE_LOAD_DELAY_MS);
+  const app = await relaunchApp(damagedApp);
+  await app.statistics.loadCache();
   expect(getCompletedCount(app, "2027-01-05")).toBe(1);
   expect(app.tasks.store.getState().isArchiveLoaded).toBe(false);
 });
@@ -204,8 +242,9 @@ test("after any sequence of operations, the cached statistics equal a recount", 
         if (name === "relaunch") app = await relaunchApp(app);
         else await OPERATIONS[name](app, ids[taskIndex % ids.length] ?? "");
         await jest.advanceTimersByTimeAsync(0);
-        expect(getStats(app)).toEqual(await recountStoredTasks(app));
       }
+      await app.statistics.loadCache();
+      expect(getStats(app)).toEqual(await recountStoredTasks(app));
     }),
     { numRuns: 60 },
   );

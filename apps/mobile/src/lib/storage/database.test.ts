@@ -106,3 +106,27 @@ test("the first write removes a chunk that a crash left behind", async () => {
   await database.flushWrites();
   expect(storage.values.has("offhand:people@99.0")).toBe(false);
 });
+
+test("the core opens in two round trips", async () => {
+  const seeded = await openTestCore(
+    Array.from({ length: 200 }, (_, index) => ({ id: `${index}` })),
+  );
+  seeded.taskActions.deleteTask("0");
+  seeded.settings.setState({ nagMinutes: 5 });
+  const { storage } = await relaunchTestCore(seeded);
+  jest.useFakeTimers({ now: 0 });
+
+  const openedAtMs = openCore({
+    ...storage,
+    multiGet: (keys) => new Promise((resolve) => setTimeout(resolve, 10, storage.multiGet(keys))),
+  }).then(() => Date.now());
+  await jest.runAllTimersAsync();
+  expect(await openedAtMs).toBe(20);
+});
+
+test("a read that is rejected once is repeated", async () => {
+  const storage = await createStorageWithTask();
+  const database = await openDatabase(storage);
+  jest.spyOn(storage, "multiGet").mockRejectedValueOnce(new Error("Another key is unreadable."));
+  expect(await database.readRecords("active", z.unknown())).toHaveLength(1);
+});

@@ -1,14 +1,13 @@
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createSerialQueue } from "../serial-queue";
 import { openDocumentStore } from "./document-store";
 import type { KeyValueStorage } from "./key-value-storage";
+import { createReadWriteLock } from "./read-write-lock";
 import { wrapReadErrors } from "./storage-read-error";
 
 const WRITE_RETRY_DELAY_MS = 3000;
-// Rendering and writes run between the batches of a long read.
-const PARTITIONS_PER_READ = 32;
+const DEFAULT_BATCH_SIZE = 32;
 
 export type StoredRecord = { id: string };
 
@@ -26,8 +25,13 @@ type PartitionChanges = {
  */
 export type Database = {
   status: StoreApi<{ hasWriteFailed: boolean }>;
-  /** Reads partition `path` and all partitions under `path/`. Rejects with `StorageReadError`. */
-  readRecords<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]>;
+  /**
+   * Reads partition `path` and all partitions under `path/`, `batchSize` at a time, so that rendering
+   * and writes can run during a long read. Rejects with `StorageReadError`.
+   */
+  readRecords<Value>(path: string, schema: z.ZodType<Value>, batchSize?: number): Promise<Value[]>;
+  /** Resolves with `null` if `partition` has no record `id`. Rejects with `StorageReadError`. */
+  readRecord<Value>(partition: string, id: string, schema: z.ZodType<Value>): Promise<Value | null>;
   putRecord<Value extends StoredRecord>(partition: string, record: Value): void;
   deleteRecord(partition: string, id: string): void;
   /** Deletes the partitions that `readRecords(path)` covers, even unreadable ones. */
@@ -40,14 +44,15 @@ export type Database = {
 export async function openDatabase(storage: KeyValueStorage): Promise<Database> {
   const documents = await wrapReadErrors("the manifest", () => openDocumentStore(storage));
   const status = createStore(() => ({ hasWriteFailed: false }));
-  const enqueue = createSerialQueue();
+  const lock = createReadWriteLock();
   const partitionNames = new Set(documents.listNames());
   let pendingChanges = new Map<string, PartitionChanges>();
   let isFlushQueued = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function listPartitions(path: string): string[] {
-    return [...partitionNames].filter((name) => `${name}/`.startsWith(`${path}/`));
+    const prefix = `${path}/`;
+    return [...partitionNames].filter((name) => name === path || name.startsWith(prefix));
   }
 
   async function readPartitions(
@@ -65,18 +70,39 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     );
   }
 
-  function readRecords<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]> {
+  function readBatch(partitions: string[]): Promise<Map<string, StoredRecord[]>> {
+    const read = () => readPartitions(partitions, pendingChanges);
+    // AsyncStorage merges concurrent reads into one native call and rejects them all if one fails.
+    return lock.runShared(read).catch(() => lock.runExclusive(read));
+  }
+
+  function readRecords<Value>(
+    path: string,
+    schema: z.ZodType<Value>,
+    batchSize = DEFAULT_BATCH_SIZE,
+  ): Promise<Value[]> {
     return wrapReadErrors(`the records of "${path}"`, async () => {
       const partitions = listPartitions(path);
       const values: Value[] = [];
       while (partitions.length > 0) {
-        const batch = partitions.splice(0, PARTITIONS_PER_READ);
-        const recordsByPartition = await enqueue(() => readPartitions(batch, pendingChanges));
+        const recordsByPartition = await readBatch(partitions.splice(0, batchSize));
         for (const records of recordsByPartition.values()) {
           for (const record of records) values.push(schema.parse(record));
         }
       }
       return values;
+    });
+  }
+
+  function readRecord<Value>(
+    partition: string,
+    id: string,
+    schema: z.ZodType<Value>,
+  ): Promise<Value | null> {
+    return wrapReadErrors(`record "${id}" of "${partition}"`, async () => {
+      const records = (await readBatch([partition])).get(partition);
+      const record = records?.find((candidate) => candidate.id === id);
+      return record ? schema.parse(record) : null;
     });
   }
 
@@ -108,7 +134,7 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     if (isFlushQueued) return;
     isFlushQueued = true;
     // `status` reports a failure.
-    enqueue(writePendingChanges).catch(() => undefined);
+    lock.runExclusive(writePendingChanges).catch(() => undefined);
   }
 
   function addChange(partition: string, id: string, record: StoredRecord | null): void {
@@ -129,10 +155,11 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
   return {
     status,
     readRecords,
+    readRecord,
     deletePartitions,
     putRecord: (partition, record) => addChange(partition, record.id, record),
     deleteRecord: (partition, id) => addChange(partition, id, null),
-    flushWrites: () => enqueue(writePendingChanges),
+    flushWrites: () => lock.runExclusive(writePendingChanges),
     stopRetrying: () => clearTimeout(retryTimer),
   };
 }

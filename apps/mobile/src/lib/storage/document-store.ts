@@ -15,7 +15,7 @@ const MAX_CHUNK_LENGTH = 400_000;
 /**
  * Named texts of any size with all-or-nothing writes. A write stores its texts under new keys and
  * then replaces the manifest that points to them, so an interruption leaves the previous state
- * whole. Calls must not overlap.
+ * whole. A write must not overlap another call.
  */
 export type DocumentStore = {
   listNames(): string[];

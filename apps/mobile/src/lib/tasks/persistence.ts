@@ -20,10 +20,10 @@ export function isTombstoneExpired(tombstone: Tombstone, now: Date): boolean {
   return now.getTime() - Date.parse(tombstone.deletedAt) > TOMBSTONE_LIFETIME_MS;
 }
 
-/** Reads everything but the archive. */
+/** Reads everything but the archive, in one round trip. */
 export async function readLaunchState(database: Database): Promise<TasksState> {
   const [tasks, storedPeople, tombstones] = await Promise.all([
-    database.readRecords(ACTIVE_PATH, taskSchema),
+    database.readRecords(ACTIVE_PATH, taskSchema, ACTIVE_PARTITION_COUNT),
     database.readRecords(PEOPLE_PATH, personSchema),
     database.readRecords(TOMBSTONES_PATH, tombstoneSchema),
   ]);
