@@ -10,6 +10,8 @@ export type FakeStorage = KeyValueStorage & {
   values: Map<string, string>;
   readKeys: string[];
   writtenBytes: number;
+  /** Every single-key read beyond this count fails. */
+  remainingReadCount: number;
   /** Every single-key write beyond this count fails, as it does after a crash or on a full disk. */
   remainingWriteCount: number;
 };
@@ -23,6 +25,8 @@ export function createFakeStorage(entries: Iterable<[string, string]> = []): Fak
   }
 
   function readValue(key: string): string | null {
+    if (storage.remainingReadCount <= 0) throw new Error("remainingReadCount is 0.");
+    storage.remainingReadCount -= 1;
     storage.readKeys.push(key);
     const value = storage.values.get(key) ?? null;
     if (Buffer.byteLength(value ?? "") > ANDROID_MAX_READABLE_VALUE_BYTES) {
@@ -45,6 +49,7 @@ export function createFakeStorage(entries: Iterable<[string, string]> = []): Fak
     values: new Map(entries),
     readKeys: [],
     writtenBytes: 0,
+    remainingReadCount: Infinity,
     remainingWriteCount: Infinity,
     getAllKeys: async () => [...storage.values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),

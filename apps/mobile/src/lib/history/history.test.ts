@@ -74,10 +74,10 @@ test("a time zone change regroups the days", async () => {
 
 test("a failed load can be retried", async () => {
   const { history, storage } = await openHistory(ARCHIVED_SEEDS);
-  const multiGet = jest.spyOn(storage, "multiGet").mockRejectedValue(new Error("I/O error"));
+  storage.remainingReadCount = 0;
   await history.loadEntries();
   expect(history.store.getState().status).toBe("failed");
-  multiGet.mockRestore();
+  storage.remainingReadCount = Infinity;
   await history.loadEntries();
   expect(history.store.getState().entries).toHaveLength(3);
 });

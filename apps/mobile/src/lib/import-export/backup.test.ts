@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { buildPerson, buildTask } from "../../../test/factories";
-import { readTestFile } from "../../../test/import-files";
+import { exportRecoveryFile, readTestFile } from "../../../test/import-files";
 import { applyRandomAction, randomActions } from "../../../test/random-actions";
 import {
   listActiveTitles,
@@ -13,7 +13,6 @@ import type { AppCore } from "../core";
 import { MANIFEST_KEY } from "../storage/manifest";
 import { serializeBackup } from "./backup";
 import { createExportFile } from "./export-data";
-import { exportRawStorage } from "./export-raw-storage";
 import { applyImport, previewImport } from "./merge-import";
 
 async function exportAndRead(core: AppCore) {
@@ -111,10 +110,7 @@ test("a damaged task is skipped by name and the rest is read", async () => {
 test("the export of unreadable storage imports as a backup", async () => {
   const { storage } = await relaunchTestCore(await openTestCore([{ title: "Buy stamps" }]));
   storage.values.set(MANIFEST_KEY, "{");
-  const shareFile = jest.fn();
-  await exportRawStorage({ storage, files: { shareFile, pickFile: jest.fn() } });
-
-  const { name, text } = shareFile.mock.calls[0][0];
+  const { name, text } = await exportRecoveryFile(storage);
   expect((await readTestFile(name, text)).tasks).toMatchObject([{ title: "Buy stamps" }]);
 });
 

@@ -68,6 +68,16 @@ test("a failed write is retried with the latest version", async () => {
   expect(listActiveTitles(await openCore(storage))).toEqual(["Second"]);
 });
 
+test("a write that fails after stopRetrying starts no timer", async () => {
+  jest.useFakeTimers();
+  const { storage, taskActions, database } = await openTestCore();
+  storage.remainingWriteCount = 0;
+  taskActions.addTasks(["Buy stamps"]);
+  database.stopRetrying();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 test("replaced values are removed from storage", async () => {
   const { storage, taskActions, database } = await openTestCore([{ id: "a" }]);
   await database.flushWrites();

@@ -3,20 +3,14 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { openDocumentStore } from "./document-store";
 import type { KeyValueStorage } from "./key-value-storage";
+import { createPartitionStore, type PartitionChanges, type StoredRecord } from "./partition-store";
 import { createReadWriteLock } from "./read-write-lock";
 import { wrapReadErrors } from "./storage-read-error";
 
 const WRITE_RETRY_DELAY_MS = 3000;
 const DEFAULT_BATCH_SIZE = 32;
 
-export type StoredRecord = { id: string };
-
-type PartitionChanges = {
-  /** Whether `records` apply to an empty partition instead of the stored one. */
-  isCleared: boolean;
-  /** Maps a record id to the record's new value, or to `null` for a deletion. */
-  records: Map<string, StoredRecord | null>;
-};
+export type { StoredRecord };
 
 /**
  * Records in named partitions. A change rewrites its whole partition, so spread a large
@@ -43,11 +37,13 @@ export type Database = {
 
 export async function openDatabase(storage: KeyValueStorage): Promise<Database> {
   const documents = await wrapReadErrors("the manifest", () => openDocumentStore(storage));
+  const partitionStore = createPartitionStore(documents);
   const status = createStore(() => ({ hasWriteFailed: false }));
   const lock = createReadWriteLock();
-  const partitionNames = new Set(documents.listNames());
+  const partitionNames = new Set(partitionStore.listPartitions());
   let pendingChanges = new Map<string, PartitionChanges>();
   let isFlushQueued = false;
+  let isRetryEnabled = true;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function listPartitions(path: string): string[] {
@@ -55,23 +51,8 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     return [...partitionNames].filter((name) => name === path || name.startsWith(prefix));
   }
 
-  async function readPartitions(
-    partitions: string[],
-    changes: Map<string, PartitionChanges>,
-  ): Promise<Map<string, StoredRecord[]>> {
-    const texts = await documents.readDocuments(
-      partitions.filter((partition) => !changes.get(partition)?.isCleared),
-    );
-    return new Map(
-      partitions.map((partition) => {
-        const records = JSON.parse(texts.get(partition) ?? "[]") as StoredRecord[];
-        return [partition, applyChanges(records, changes.get(partition))];
-      }),
-    );
-  }
-
-  function readBatch(partitions: string[]): Promise<Map<string, StoredRecord[]>> {
-    const read = () => readPartitions(partitions, pendingChanges);
+  function readBatch(partitions: string[]): Promise<StoredRecord[]> {
+    const read = () => partitionStore.readPartitions(partitions, pendingChanges);
     // AsyncStorage merges concurrent reads into one native call and rejects them all if one fails.
     return lock.runShared(read).catch(() => lock.runExclusive(read));
   }
@@ -85,10 +66,8 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
       const partitions = listPartitions(path);
       const values: Value[] = [];
       while (partitions.length > 0) {
-        const recordsByPartition = await readBatch(partitions.splice(0, batchSize));
-        for (const records of recordsByPartition.values()) {
-          for (const record of records) values.push(schema.parse(record));
-        }
+        const records = await readBatch(partitions.splice(0, batchSize));
+        for (const record of records) values.push(schema.parse(record));
       }
       return values;
     });
@@ -100,8 +79,7 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     schema: z.ZodType<Value>,
   ): Promise<Value | null> {
     return wrapReadErrors(`record "${id}" of "${partition}"`, async () => {
-      const records = (await readBatch([partition])).get(partition);
-      const record = records?.find((candidate) => candidate.id === id);
+      const record = (await readBatch([partition])).find((candidate) => candidate.id === id);
       return record ? schema.parse(record) : null;
     });
   }
@@ -114,18 +92,14 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     pendingChanges = new Map();
 
     try {
-      const texts = new Map<string, string | null>();
-      for (const [partition, records] of await readPartitions([...changes.keys()], changes)) {
-        texts.set(partition, records.length > 0 ? JSON.stringify(records) : null);
-      }
-      await documents.writeDocuments(texts);
+      await partitionStore.writeChanges(changes);
       status.setState({ hasWriteFailed: false });
     } catch (error) {
       for (const [partition, failedChanges] of changes) {
         pendingChanges.set(partition, combineChanges(failedChanges, pendingChanges.get(partition)));
       }
       status.setState({ hasWriteFailed: true });
-      retryTimer = setTimeout(queueFlush, WRITE_RETRY_DELAY_MS);
+      if (isRetryEnabled) retryTimer = setTimeout(queueFlush, WRITE_RETRY_DELAY_MS);
       throw error;
     }
   }
@@ -160,19 +134,11 @@ export async function openDatabase(storage: KeyValueStorage): Promise<Database> 
     putRecord: (partition, record) => addChange(partition, record.id, record),
     deleteRecord: (partition, id) => addChange(partition, id, null),
     flushWrites: () => lock.runExclusive(writePendingChanges),
-    stopRetrying: () => clearTimeout(retryTimer),
+    stopRetrying() {
+      isRetryEnabled = false;
+      clearTimeout(retryTimer);
+    },
   };
-}
-
-function applyChanges(
-  records: StoredRecord[],
-  changes: PartitionChanges | undefined,
-): StoredRecord[] {
-  if (!changes) return records;
-  return [
-    ...records.filter((record) => !changes.records.has(record.id)),
-    ...[...changes.records.values()].filter((record) => record !== null),
-  ];
 }
 
 function combineChanges(older: PartitionChanges, newer?: PartitionChanges): PartitionChanges {

@@ -19,8 +19,9 @@ const MAX_CHUNK_LENGTH = 400_000;
  */
 export type DocumentStore = {
   listNames(): string[];
-  /** Returns the texts by name, with `null` for a document that does not exist. */
-  readDocuments(names: string[]): Promise<Map<string, string | null>>;
+  hasDocument(name: string): boolean;
+  /** Returns the texts by name. Each document must exist. */
+  readDocuments(names: string[]): Promise<Map<string, string>>;
   /** Replaces each named document; `null` deletes it. */
   writeDocuments(texts: Map<string, string | null>): Promise<void>;
 };
@@ -48,7 +49,7 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
     return names.flatMap((name) => listChunkKeys(manifest, name));
   }
 
-  async function readDocuments(names: string[]): Promise<Map<string, string | null>> {
+  async function readDocuments(names: string[]): Promise<Map<string, string>> {
     const keys = listKeys(names);
     const chunks = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
     const missingKey = keys.find((key) => !chunks.get(key));
@@ -57,7 +58,7 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
     return new Map(
       names.map((name) => {
         const texts = listChunkKeys(manifest, name).map((key) => chunks.get(key));
-        return [name, texts.length > 0 ? texts.join("") : null];
+        return [name, texts.join("")];
       }),
     );
   }
@@ -109,7 +110,12 @@ export async function openDocumentStore(storage: KeyValueStorage): Promise<Docum
     }
   }
 
-  return { listNames, readDocuments, writeDocuments };
+  return {
+    listNames,
+    hasDocument: (name) => name in manifest.documents,
+    readDocuments,
+    writeDocuments,
+  };
 }
 
 function splitIntoChunks(text: string): string[] {

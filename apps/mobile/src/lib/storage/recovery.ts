@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from "./key-value-storage";
 import { parseChunkKey } from "./manifest";
+import { isRecordEntry } from "./partition-store";
 
 export type RecoveredDocument = {
   name: string;
@@ -27,15 +28,15 @@ export async function recoverDocuments(storage: KeyValueStorage): Promise<Recove
       const entries = await storage.multiGet([key]).catch(() => []);
       values[key] = entries[0]?.[1] ?? null;
     }
-    documents.push({ name, values, records: parseArray(Object.values(values).join("")) });
+    documents.push({ name, values, records: parseRecords(Object.values(values).join("")) });
   }
   return documents;
 }
 
-function parseArray(text: string): unknown[] | null {
+function parseRecords(text: string): unknown[] | null {
   try {
     const value: unknown = JSON.parse(text);
-    return Array.isArray(value) ? value : null;
+    return Array.isArray(value) ? value.filter(isRecordEntry) : null;
   } catch {
     return null;
   }
