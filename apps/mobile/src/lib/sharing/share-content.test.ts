@@ -43,10 +43,13 @@ test("an edited shared time keeps its wall-clock value after travel", () => {
   expect(convertToCurrentZone(task).dueAt).toBe("2027-01-15T20:00");
 });
 
-test("the server's latest possible dueAt gives a task that can be stored", () => {
-  setTimeZone("Pacific/Auckland");
+test.each([
+  ["1000-01-01T00:00:00.000Z", "America/Los_Angeles"],
+  ["9999-12-31T23:59:00.000Z", "Pacific/Auckland"],
+])("the server's extreme dueAt %s gives a task that can be stored in %s", (dueAt, timeZone) => {
+  setTimeZone(timeZone);
 
-  const task = createReceivedTask({ ...TIMED_SHARE, dueAt: "9999-12-31T23:59:00.000Z" }, NOW);
+  const task = createReceivedTask({ ...TIMED_SHARE, dueAt }, NOW);
 
   expect(taskSchema.safeParse(task).success).toBe(true);
 });

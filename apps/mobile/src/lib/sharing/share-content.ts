@@ -19,7 +19,8 @@ export const CONTENT_FIELDS = ["title", "note", "date", "reminderOn"] as const;
 
 export type ContentField = (typeof CONTENT_FIELDS)[number];
 
-// East of UTC a later instant falls in the year 10000, which the stored format cannot hold.
+// Within these bounds the year has four digits in every time zone, as the stored format requires.
+const MIN_DUE_AT_MS = Date.parse("1000-01-02T00:00:00.000Z");
 const MAX_DUE_AT_MS = Date.parse("9999-12-31T00:00:00.000Z");
 
 export function toShareContent(task: Task): ShareContent {
@@ -52,7 +53,8 @@ export function toLocalDueAt({
 }: Pick<ShareContent, "dueAt" | "hasTime">): LocalDateTime | null {
   if (dueAt === null) return null;
   if (!hasTime) return joinDateTime(getDatePart(dueAt));
-  return toLocalDateTime(new Date(Math.min(Date.parse(dueAt), MAX_DUE_AT_MS)));
+  const dueAtMs = Math.min(Math.max(Date.parse(dueAt), MIN_DUE_AT_MS), MAX_DUE_AT_MS);
+  return toLocalDateTime(new Date(dueAtMs));
 }
 
 export function diffContent(before: ShareContent, after: ShareContent): ContentField[] {
