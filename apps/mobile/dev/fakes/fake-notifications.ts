@@ -95,7 +95,7 @@ export function createFakeNotifications(
     listQueuedActions: async () => getState().queuedActions,
     removeQueuedAction: async (id) =>
       setState({ queuedActions: removeById(getState().queuedActions, id) }),
-    getDevicePushToken: async () => null,
+    getDevicePushToken: () => Promise.reject(new Error("The fake has no remote push.")),
 
     async getPermissions() {
       const { notifications, canScheduleExactAlarms } = getState();

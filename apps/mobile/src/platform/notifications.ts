@@ -117,11 +117,13 @@ async function getPermissions(): Promise<NotificationPermissions> {
   };
 }
 
-async function getDevicePushToken(): Promise<DevicePushToken | null> {
+/** Offline, iOS never answers. Android rejects in a build without Firebase. */
+async function getDevicePushToken(): Promise<DevicePushToken> {
   const request = Notifications.getDevicePushTokenAsync();
-  // Offline, iOS never answers. Android rejects in a build without Firebase.
-  const token = await raceWithTimeout(request, PUSH_TOKEN_TIMEOUT_MS, () => null).catch(() => null);
-  return token && { platform: Platform.OS === "ios" ? "ios" : "android", token: token.data };
+  const { data } = await raceWithTimeout(request, PUSH_TOKEN_TIMEOUT_MS, () => {
+    throw new Error(`No push token arrived within ${PUSH_TOKEN_TIMEOUT_MS} ms.`);
+  });
+  return { platform: Platform.OS === "ios" ? "ios" : "android", token: data };
 }
 
 function subscribeToNotifications(listener: NotificationListener): () => void {

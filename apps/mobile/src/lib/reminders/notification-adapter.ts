@@ -72,8 +72,8 @@ export type NotificationAdapter = {
   /** Oldest first. */
   listQueuedActions(): Promise<QueuedAction[]>;
   removeQueuedAction(id: string): Promise<void>;
-  /** Resolves to null after a failure or a timeout. */
-  getDevicePushToken(): Promise<DevicePushToken | null>;
+  /** Rejects after a timeout, and in a build without remote push. */
+  getDevicePushToken(): Promise<DevicePushToken>;
   /** Returns the unsubscribe function. */
   subscribe(listener: NotificationListener): () => void;
 };

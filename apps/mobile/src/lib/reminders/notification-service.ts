@@ -31,8 +31,8 @@ export type NotificationService = {
   setRemotePushHandler(handler: () => Promise<void>): void;
   /** Shows the system prompt at most once per launch, if the system still allows it. Never rejects. */
   requestPermission(): Promise<void>;
-  /** Resolves to null after a failure or a timeout. */
-  getDevicePushToken(): Promise<DevicePushToken | null>;
+  /** Rejects after a timeout, and in a build without remote push. */
+  getDevicePushToken(): Promise<DevicePushToken>;
 };
 
 export type DevicePushToken = { platform: "ios" | "android"; token: string };

@@ -5,7 +5,8 @@ import { subscribeToLiveUpdates } from "@/api/live-updates";
 import { subscribeToBackground, subscribeToForeground } from "../app-state";
 import { cacheSuccess } from "../cache-success";
 import { subscribeToReconnect } from "../connectivity";
-import { refreshTokenIfDue, registerPushToken } from "./account/session-renewal";
+import { registerPushToken } from "./account/push-token";
+import { refreshTokenIfDue } from "./account/session-renewal";
 import type { SharingContext } from "./context";
 import { createRequestScheduler, type RequestScheduler } from "./request-scheduler";
 

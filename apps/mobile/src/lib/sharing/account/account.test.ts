@@ -16,6 +16,8 @@ import {
 } from "../../../../test/sharing-device";
 import { listActiveTitles } from "../../../../test/test-core";
 
+const PUSH_TOKEN = { platform: "ios", token: "device-token" } as const;
+
 test("the token is kept out of the task database", async () => {
   const { server, sender } = await setUpParticipants();
   await sender.database.flushWrites();
@@ -96,14 +98,24 @@ test("a token is refreshed once it is a day old", async () => {
 
 test("the push token is registered once per launch", async () => {
   const { server, sender } = await setUpParticipants();
-  const pushToken = { platform: "ios", token: "device-token" } as const;
-  jest.spyOn(sender.notifications, "getDevicePushToken").mockResolvedValue(pushToken);
+  jest.spyOn(sender.notifications, "getDevicePushToken").mockResolvedValue(PUSH_TOKEN);
 
   await relaunchDevice(sender);
   emitAppState("active");
   await deliverUpdates();
 
-  expect(listRequestBodies(server, "PUT /users/me/push-token")).toEqual([pushToken]);
+  expect(listRequestBodies(server, "PUT /users/me/push-token")).toEqual([PUSH_TOKEN]);
+});
+
+test("a push token that was unavailable at launch is registered on foreground", async () => {
+  const { server, sender } = await setUpParticipants();
+  await deliverUpdates();
+  jest.spyOn(sender.notifications, "getDevicePushToken").mockResolvedValue(PUSH_TOKEN);
+
+  emitAppState("active");
+  await deliverUpdates();
+
+  expect(listRequestBodies(server, "PUT /users/me/push-token")).toEqual([PUSH_TOKEN]);
 });
 
 test("sign-out revokes the session", async () => {

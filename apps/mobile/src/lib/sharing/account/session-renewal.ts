@@ -14,13 +14,3 @@ export async function refreshTokenIfDue(
   const sessionToken = await api.refreshSession();
   if (!signal.aborted) await session.saveSession(sessionToken);
 }
-
-export async function registerPushToken(
-  { session, notifications }: SharingContext,
-  { accountId, signal }: AccountScope,
-): Promise<void> {
-  const pushToken = await notifications.getDevicePushToken();
-  if (!pushToken || signal.aborted) return;
-  const api = await session.getApi(accountId);
-  await api.setPushToken(pushToken);
-}
