@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { subscribeToBackground, subscribeToForeground } from "../app-state";
 import type { AppCore, Feature } from "../core";
 import { subscribeToTimeZone } from "../dates/time-zone-key";
+import { createSerialQueue } from "../serial-queue";
 import type { Commit } from "../tasks/commit";
 import { createActionProcessor } from "./actions";
 import type { NotificationAdapter } from "./notification-adapter";
@@ -29,7 +30,7 @@ export type Reminders = Feature &
     permissions: StoreApi<PermissionState>;
     requestMissingPermission(permission: MissingPermission): Promise<void>;
     handleRemotePush(): Promise<void>;
-    /** Resolves once queued actions are applied and the plan is reconciled. Never rejects. */
+    /** Applies queued actions, reconciles the plan and awaits presentations. Never rejects. */
     flushPendingWork(): Promise<void>;
   };
 
@@ -44,6 +45,7 @@ export async function openReminders(
   const permissions = createPermissions(adapter);
   const reconciler = createReconciler(core, adapter);
   const actions = createActionProcessor(core, adapter);
+  const enqueueDisplayChange = createSerialQueue();
   let remotePushHandler = async (): Promise<void> => undefined;
   let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
   let isRunning = false;
@@ -74,6 +76,8 @@ export async function openReminders(
   async function flushPendingWork(): Promise<void> {
     await processQueuedActions();
     await reconcilePlan();
+    // A share event is announced once, so a headless task must not end before it is displayed.
+    await enqueueDisplayChange(async () => undefined);
   }
 
   function requestPermission(): Promise<void> {
@@ -171,10 +175,10 @@ export async function openReminders(
     presentNotification: (notification) =>
       logFailure(
         `present notification "${notification.id}"`,
-        adapter.presentNotification(createImmediateRequest(notification, Date.now())),
+        enqueueDisplayChange(() => adapter.presentNotification(createImmediateRequest(notification, Date.now()))),
       ),
     dismissNotification: (id) =>
-      logFailure(`dismiss notification "${id}"`, adapter.dismissNotification(id)),
+      logFailure(`dismiss notification "${id}"`, enqueueDisplayChange(() => adapter.dismissNotification(id))),
   };
 }
 

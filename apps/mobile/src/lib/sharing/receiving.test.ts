@@ -226,6 +226,23 @@ test("a remote push fetches the shares", async () => {
   expect(listInboxTitles(recipient)).toEqual(["Book the venue"]);
 });
 
+test("the headless task of a remote push ends only after its notification is displayed", async () => {
+  const { sender, recipient } = await setUpParticipants();
+  delegateNewTask(sender, MAYA);
+  await deliverUpdates();
+  const { presentNotification } = recipient.notifications;
+  recipient.notifications.presentNotification = async (request) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    await presentNotification(request);
+  };
+
+  await recipient.reminders.handleRemotePush();
+  const titlesAtEnd = recipient.flushPendingWrites().then(() => listNotificationTitles(recipient));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await titlesAtEnd).toEqual(["Alex sent you a task"]);
+});
+
 test("a reinstalled app recreates accepted tasks without notifying", async () => {
   const { server } = await setUpAcceptedShare();
 
