@@ -181,16 +181,6 @@ test.each(["accept", "decline"])("%s reaches the share action handler", async (a
   expect(handler.mock.calls).toEqual([[{ type: actionId, shareId: "keys" }]]);
 });
 
-test("Accept on a remote push reaches the share action handler", async () => {
-  const app = await startTestReminders([]);
-  const handler = jest.fn(async () => undefined);
-  app.reminders.setShareActionHandler(handler);
-
-  await processAction(app, "accept", { shareId: "keys", event: "created", revision: 1 });
-
-  expect(handler.mock.calls).toEqual([[{ type: "accept", shareId: "keys" }]]);
-});
-
 test("a failed share action stays queued without blocking a later action", async () => {
   jest.spyOn(console, "warn").mockImplementation();
   const app = await startTestReminders();

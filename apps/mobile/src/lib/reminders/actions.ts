@@ -3,7 +3,7 @@ import { addToDate, HOUR_MS, toLocalDate } from "../dates/local-date";
 import { createSerialQueue } from "../serial-queue";
 import { completeTask } from "../tasks/completion";
 import type { NotificationAdapter, QueuedAction } from "./notification-adapter";
-import { parseNotificationData, parseShareId, type TaskReminderData } from "./notification-data";
+import { parseNotificationData, type TaskReminderData } from "./notification-data";
 import type { NotificationService, ShareAction } from "./notification-service";
 import { isSameOccurrence, isSameReminder, isSameSchedule } from "./staleness";
 
@@ -24,12 +24,11 @@ export function createActionProcessor(
   async function applyAction(action: QueuedAction): Promise<void> {
     const { actionId } = action;
     const data = parseNotificationData(action.data);
-    const shareId = parseShareId(action.data);
     if (data?.kind === "taskReminder") {
       applyTaskAction(core, action, data);
-    } else if (shareId && (actionId === "accept" || actionId === "decline")) {
+    } else if (data?.shareId && (actionId === "accept" || actionId === "decline")) {
       if (!handleShareAction) throw new Error("setShareActionHandler has not been called.");
-      await handleShareAction({ type: actionId, shareId });
+      await handleShareAction({ type: actionId, shareId: data.shareId });
     }
   }
 

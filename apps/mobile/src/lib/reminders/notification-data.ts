@@ -23,17 +23,10 @@ const notificationDataSchema = z.discriminatedUnion("kind", [
   }),
 ]);
 
-const shareDataSchema = z.object({ shareId: z.string() });
-
 export type TaskReminderData = z.infer<typeof taskReminderDataSchema>;
 export type NotificationData = z.infer<typeof notificationDataSchema>;
 
 /** Returns null for malformed data and for a notification that this app did not create. */
 export function parseNotificationData(data: unknown): NotificationData | null {
   return notificationDataSchema.safeParse(data).data ?? null;
-}
-
-/** Also reads the payload of a remote push that the system has displayed by itself. */
-export function parseShareId(data: unknown): string | null {
-  return shareDataSchema.safeParse(data).data?.shareId ?? null;
 }

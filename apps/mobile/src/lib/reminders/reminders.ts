@@ -175,10 +175,15 @@ export async function openReminders(
     presentNotification: (notification) =>
       logFailure(
         `present notification "${notification.id}"`,
-        enqueueDisplayChange(() => adapter.presentNotification(createImmediateRequest(notification, Date.now()))),
+        enqueueDisplayChange(() =>
+          adapter.presentNotification(createImmediateRequest(notification, Date.now())),
+        ),
       ),
     dismissNotification: (id) =>
-      logFailure(`dismiss notification "${id}"`, enqueueDisplayChange(() => adapter.dismissNotification(id))),
+      logFailure(
+        `dismiss notification "${id}"`,
+        enqueueDisplayChange(() => adapter.dismissNotification(id)),
+      ),
   };
 }
 
