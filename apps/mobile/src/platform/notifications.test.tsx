@@ -269,7 +269,6 @@ test("the push token names its platform", async () => {
   });
 });
 
-
 test("a push token request rejects after 10 seconds", async () => {
   nativeModules.ExpoPushTokenManager.getDevicePushTokenAsync.mockReturnValueOnce(
     new Promise((resolve) => setTimeout(resolve, 10_001, "a1b2")),
