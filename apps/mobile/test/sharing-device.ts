@@ -2,6 +2,7 @@ import type { Share } from "@/api/types";
 import { SEND_DELAY_MS } from "@/lib/sharing/connection";
 import { getReceivedTaskId } from "@/lib/sharing/merge-share";
 import type { Recipient } from "@/lib/sharing/people/recipients";
+import { LAUNCH_CONNECTION_DELAY_MS } from "@/lib/sharing/sharing";
 import type { AppRuntime } from "@/runtime/app-runtime";
 import type { PlatformAdapters } from "@/runtime/platform-adapters";
 
@@ -72,6 +73,11 @@ export async function relaunchDevice(device: SharingDevice): Promise<SharingDevi
   device.stop();
   const storage = createFakeStorage((device.adapters.storage as FakeStorage).values);
   return { ...device, ...(await createTestRuntime({ ...device.adapters, storage })) };
+}
+
+/** Lets a relaunched device connect. */
+export async function waitForConnection(): Promise<void> {
+  await jest.advanceTimersByTimeAsync(LAUNCH_CONNECTION_DELAY_MS);
 }
 
 /** Lets every running device send what it has queued, then makes `devices` fetch. */

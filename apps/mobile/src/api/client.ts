@@ -3,15 +3,14 @@ import type { z } from "zod";
 
 import { ApiError, MissingApiUrlError, NetworkError } from "./errors";
 import { parseBody, performCall, type HttpCall, type HttpResult } from "./request";
+import { shareSchema, userSchema } from "./resource-schemas";
 import {
   accountDataSchema,
   blockListSchema,
   dataExportSchema,
   sessionTokenSchema,
   sharePageSchema,
-  shareSchema,
   userMatchListSchema,
-  userSchema,
 } from "./response-schemas";
 import type { paths } from "./schema";
 import type { Schemas, SessionToken, Share, Transport, User } from "./types";

@@ -4,36 +4,12 @@ import { z } from "zod";
 
 import { instantSchema } from "@/lib/dates/schemas";
 
+import { shareSchema, userSchema } from "./resource-schemas";
 import type { Schemas } from "./types";
-
-export const userSchema: z.ZodType<Schemas["User"]> = z.object({
-  id: z.string(),
-  displayName: z.string().nullable(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-});
 
 export const sessionTokenSchema: z.ZodType<Schemas["SessionToken"]> = z.object({
   token: z.string(),
   user: userSchema,
-});
-
-export const shareSchema: z.ZodType<Schemas["Share"]> = z.object({
-  id: z.string(),
-  fromUserId: z.string(),
-  fromDisplayName: z.string().nullable(),
-  toUserId: z.string(),
-  toDisplayName: z.string().nullable(),
-  title: z.string().min(1),
-  note: z.string(),
-  dueAt: instantSchema.nullable(),
-  hasTime: z.boolean(),
-  reminderOn: z.boolean(),
-  status: z.enum(["pending", "accepted", "declined", "done", "cancelled"]),
-  revision: z.int(),
-  remindedAt: instantSchema.nullable(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
 });
 
 export const sharePageSchema: z.ZodType<Schemas["SharePage"]> = z.object({

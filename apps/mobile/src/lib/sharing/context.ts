@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import { shareSchema } from "@/api/response-schemas";
+import { shareSchema } from "@/api/resource-schemas";
 import type { Share } from "@/api/types";
 
 import type { AppCore } from "../core";

@@ -7,6 +7,7 @@ import {
   relaunchDevice,
   setUpPendingShare,
   signInDevice,
+  waitForConnection,
 } from "../../../test/sharing-device";
 import { createExportFile } from "../import-export/export-data";
 import { applyImport } from "../import-export/merge-import";
@@ -24,7 +25,7 @@ async function setUpStaleBackup() {
 async function launchSignedInDevice(server: FakeSharingServer, localTime: string) {
   jest.setSystemTime(new Date(localTime));
   const device = await relaunchDevice(await signInDevice(server, ALEX));
-  await deliverUpdates();
+  await waitForConnection();
   return device;
 }
 

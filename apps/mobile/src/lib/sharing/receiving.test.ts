@@ -13,6 +13,7 @@ import {
   setUpParticipants,
   setUpPendingShare,
   signInDevice,
+  waitForConnection,
 } from "../../../test/sharing-device";
 import { listActiveTitles } from "../../../test/test-core";
 import { MINUTE_MS } from "../dates/local-date";
@@ -52,6 +53,17 @@ test.each([
   await recipient.flushPendingWrites();
 
   expect(getOnlyShare(server).status).toBe(expectedStatus);
+});
+
+test("Accept pressed while the app is not running is reported by the headless launch", async () => {
+  const { server, recipient, shareId } = await setUpPendingShare();
+  recipient.stop();
+  recipient.notifications.pressAction(getNotificationId(shareId), "accept");
+
+  const relaunched = await relaunchDevice(recipient);
+  await relaunched.flushPendingWrites();
+
+  expect(getOnlyShare(server).status).toBe("accepted");
 });
 
 test("a second answer to the same share changes nothing", async () => {
@@ -133,7 +145,7 @@ test("a task that was reported done from the archive reopens when it is restored
   recipient.taskActions.completeTask(receivedTaskId);
   recipient.taskActions.archiveDoneTasks();
   const relaunched = await relaunchDevice(recipient);
-  await deliverUpdates();
+  await waitForConnection();
   await relaunched.tasks.loadArchive();
 
   relaunched.taskActions.restoreTask(receivedTaskId);

@@ -8,7 +8,10 @@ import { createInbox, type Inbox } from "./inbox";
 import type { OutgoingQueue } from "./queue/outgoing-queue";
 import { reconcileActiveTasks, reconcileCommit } from "./reconcile";
 import type { SharingAdapters } from "./sharing-adapters";
-import { purgeClosedShares } from "./updates/fetch-shares";
+import { purgeClosedShares } from "./updates/share-lifetime";
+
+// Connecting evaluates the HTTP and WebSocket clients, which must not delay the List's first paint.
+export const LAUNCH_CONNECTION_DELAY_MS = 400;
 
 export type Sharing = Feature &
   DelegationActions & {
@@ -41,8 +44,14 @@ export async function openSharing(
     connection = accountId ? openConnection(context, accountId) : null;
   }
 
+  /** Connects at once, because a headless task can end before `LAUNCH_CONNECTION_DELAY_MS`. */
+  function getConnection(): Connection | null {
+    updateConnection();
+    return connection;
+  }
+
   async function refreshShares(): Promise<void> {
-    await connection?.refreshShares();
+    await getConnection()?.refreshShares();
   }
 
   return {
@@ -53,23 +62,23 @@ export async function openSharing(
     shareCache,
     refreshShares,
     async flushPendingWork() {
-      // With nothing to send, a headless task need not wait for a fetch that is in progress.
-      if (connection && queue.listEntries(connection.accountId).length > 0) {
-        await connection.flushQueue();
-      }
+      const accountId = session.getAccountId();
+      // With nothing to send, a headless task need not wait for the network.
+      if (accountId && queue.listEntries(accountId).length > 0) await getConnection()?.flushQueue();
     },
     start() {
       dependencies.notifications.setRemotePushHandler(refreshShares);
+      const connectionTimer = setTimeout(updateConnection, LAUNCH_CONNECTION_DELAY_MS);
       const stopFunctions = [
         inbox.start(),
         core.tasks.subscribeToCommits((commit) => reconcileCommit(context, commit)),
         subscribeToForeground(() => reconcileActiveTasks(context)),
         session.store.subscribe(updateConnection),
+        () => clearTimeout(connectionTimer),
         () => connection?.close(),
       ];
       reconcileActiveTasks(context);
       purgeClosedShares(context);
-      updateConnection();
       return () => stopFunctions.forEach((stopFunction) => stopFunction());
     },
   };

@@ -13,6 +13,7 @@ import {
   setUpAcceptedShare,
   setUpParticipants,
   setUpPendingShare,
+  waitForConnection,
 } from "../../../../test/sharing-device";
 import { listActiveTitles } from "../../../../test/test-core";
 
@@ -68,7 +69,7 @@ test.each([
     .spyOn(sender.adapters.sharing.secureStorage, "getItem")
     .mockImplementation(getItem);
   await relaunchDevice(sender);
-  await deliverUpdates();
+  await waitForConnection();
 
   spy.mockRestore();
   await jest.advanceTimersByTimeAsync(10_000);
@@ -81,7 +82,7 @@ test("a backup restored without its token asks for sign-in", async () => {
   await sender.adapters.sharing.secureStorage.deleteItem("session-token.alex");
 
   const restored = await relaunchDevice(sender);
-  await deliverUpdates();
+  await waitForConnection();
 
   expect(restored.sharing.account.store.getState().isExpired).toBe(true);
 });
@@ -101,6 +102,7 @@ test("the push token is registered once per launch", async () => {
   jest.spyOn(sender.notifications, "getDevicePushToken").mockResolvedValue(PUSH_TOKEN);
 
   await relaunchDevice(sender);
+  await waitForConnection();
   emitAppState("active");
   await deliverUpdates();
 

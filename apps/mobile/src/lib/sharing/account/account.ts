@@ -30,7 +30,7 @@ export type Account = {
 
 export function createAccount(context: SharingContext): Account {
   const { session, shareCache, queue, feed, tasks } = context;
-  const anonymousApi = createApiClient(context.adapters.transport);
+  const getAnonymousApi = (): ApiClient => createApiClient(context.adapters.transport);
 
   async function getApi(): Promise<ApiClient> {
     const accountId = session.getAccountId();
@@ -66,9 +66,9 @@ export function createAccount(context: SharingContext): Account {
 
   return {
     store: session.store,
-    requestCode: anonymousApi.requestSignInCode,
+    requestCode: (identifier) => getAnonymousApi().requestSignInCode(identifier),
     async signIn(identifier, code) {
-      const sessionToken = await anonymousApi.verifySignInCode(identifier, code);
+      const sessionToken = await getAnonymousApi().verifySignInCode(identifier, code);
       if (sessionToken.user.id !== session.getAccountId()) clearAccountData();
       await session.saveSession(sessionToken);
       return sessionToken.user;

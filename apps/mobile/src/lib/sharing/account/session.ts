@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import { createApiClient, type ApiClient } from "@/api/client";
-import { userSchema } from "@/api/response-schemas";
+import { userSchema } from "@/api/resource-schemas";
 import type { SessionToken } from "@/api/types";
 
 import { instantSchema } from "../../dates/schemas";

@@ -20,6 +20,7 @@ import {
 } from "../../../../test/sharing-device";
 import { MINUTE_MS } from "../../dates/local-date";
 import { POLL_INTERVAL_MS } from "../connection";
+import { LAUNCH_CONNECTION_DELAY_MS } from "../sharing";
 
 const TEMPORARY_FAULTS: Record<string, Fault> = {
   "a lost request": loseRequest,
@@ -69,12 +70,33 @@ test("retries back off from 2 s to 5 min", async () => {
   expect(delaysInSeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
 });
 
-test("the queue is sent at launch", async () => {
+test("a launch makes no request before the connection delay", async () => {
+  const { server, sender } = await setUpParticipants();
+  await deliverUpdates();
+  server.requests = [];
+
+  await relaunchDevice(sender);
+  await jest.advanceTimersByTimeAsync(LAUNCH_CONNECTION_DELAY_MS - 1);
+
+  expect(server.requests).toEqual([]);
+});
+
+test("a launch sends the queue after the connection delay", async () => {
   const { server, sender } = await setUpParticipants();
   delegateNewTask(sender, MAYA);
 
   await relaunchDevice(sender);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(LAUNCH_CONNECTION_DELAY_MS);
+
+  expect(server.shares.size).toBe(1);
+});
+
+test("a headless launch sends the queue without the connection delay", async () => {
+  const { server, sender } = await setUpParticipants();
+  delegateNewTask(sender, MAYA);
+
+  const relaunched = await relaunchDevice(sender);
+  await relaunched.flushPendingWrites();
 
   expect(server.shares.size).toBe(1);
 });

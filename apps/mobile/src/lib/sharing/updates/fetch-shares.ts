@@ -1,15 +1,14 @@
 import type { ApiClient } from "@/api/client";
 import type { Share } from "@/api/types";
 
-import { DAY_MS, type Instant } from "../../dates/local-date";
 import type { SharedTask } from "../../tasks/delegation";
 import { isShareOpen } from "../../tasks/share-state";
 import { waitWithTimeout } from "../../timeout";
 import type { AccountScope, SharingContext } from "../context";
 import { indexSharedTasks } from "../shared-tasks";
 import { applyShares, cacheShares } from "./apply-shares";
+import { isPastShareLifetime } from "./share-lifetime";
 
-const CLOSED_SHARE_LIFETIME_MS = 30 * DAY_MS;
 const SYNC_TIMEOUT_MS = 5000;
 
 /** Fetches the shares that changed since the cursor, and saves the new cursor with their tasks. */
@@ -33,13 +32,6 @@ export async function fetchShares(
   }
   const wasCursorReset = context.feed.getState().cursor !== previousCursor;
   if (!wasCursorReset && cursor !== previousCursor) context.feed.setState({ cursor });
-}
-
-export function purgeClosedShares({ shareCache, revokedShares }: SharingContext): void {
-  revokedShares.deleteRecords(({ revokedAt }) => isPastLifetime(revokedAt));
-  shareCache.deleteRecords(
-    (share) => !isShareOpen(share.status) && isPastLifetime(share.updatedAt),
-  );
 }
 
 async function fetchAllPages(
@@ -85,9 +77,5 @@ function changesTask(share: Share, task: SharedTask | undefined, accountId: stri
 function mayHaveArchivedTask({ feed, shareCache }: SharingContext, share: Share): boolean {
   if (feed.getState().cursor === null) return true;
   const previous = shareCache.getRecord(share.id);
-  return previous ? previous.status === "done" : isPastLifetime(share.createdAt);
-}
-
-function isPastLifetime(instant: Instant): boolean {
-  return Date.now() - Date.parse(instant) > CLOSED_SHARE_LIFETIME_MS;
+  return previous ? previous.status === "done" : isPastShareLifetime(share.createdAt);
 }
