@@ -18,12 +18,19 @@ test("a platform without the native module has no sync store", () => {
   expect(createCloudKitSyncStore(null)).toBeNull();
 });
 
+test("a call passes its argument to the native module", async () => {
+  const nativeModule = createNativeModule({ value: "existing-generation" });
+
+  await createCloudKitSyncStore(nativeModule)?.openZone("new-generation");
+
+  expect(nativeModule.openZone).toHaveBeenCalledWith("new-generation");
+});
+
 test("a native value resolves the call", async () => {
   const nativeModule = createNativeModule({ value: "existing-generation" });
 
   const generationId = await createCloudKitSyncStore(nativeModule)?.openZone("new-generation");
 
-  expect(nativeModule.openZone).toHaveBeenCalledWith("new-generation");
   expect(generationId).toBe("existing-generation");
 });
 

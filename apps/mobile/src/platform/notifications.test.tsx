@@ -124,12 +124,19 @@ test("the badge is set on iOS only, because clearing it on Android dismisses not
   );
 });
 
-test("the headless task saves Done and removes every notification before it finishes", async () => {
+test("the headless task removes every notification of a done task before it finishes", async () => {
   const request = await deliverWhileTerminated();
 
   await runHeadlessTask(pressAction(request, "done"));
 
   expect([nativeState.pending.size, nativeState.displayed.size]).toEqual([0, 0]);
+});
+
+test("the headless task saves Done before it finishes", async () => {
+  const request = await deliverWhileTerminated();
+
+  await runHeadlessTask(pressAction(request, "done"));
+
   expect(await readSavedTask(storage, "dentist")).toMatchObject({ state: "done" });
 });
 

@@ -38,37 +38,47 @@ export type Scenario = {
   steps: Step[];
 };
 
-const deviceIndex = fc.constantFrom(0, 1, 2);
-const edit = fc.record({
+const deviceIndexArbitrary = fc.constantFrom(0, 1, 2);
+const clockSkewArbitrary = fc.constantFrom(0, 1, -MINUTE_MS, HOUR_MS, -20 * HOUR_MS);
+const editArbitrary = fc.record({
   // Deletions cause the hardest conflicts, so they are listed twice.
   name: fc.constantFrom(...EDIT_NAMES, "delete"),
   choice: fc.nat(99),
 });
-// A delay of 0 gives equal timestamps on two devices.
-const delayMs = fc.constantFrom(0, 1, MINUTE_MS, HOUR_MS);
-const clockSkewMs = fc.constantFrom(0, 1, -MINUTE_MS, HOUR_MS, -20 * HOUR_MS);
 
-const interruptedSync = fc.record({
-  type: fc.constant("interrupted-sync"),
-  deviceIndex,
-  interruption: fc.constantFrom(...INTERRUPTIONS),
-  requestIndex: fc.nat(12),
-  edit,
+const editStepArbitrary = fc.record({
+  type: fc.constant("edit"),
+  deviceIndex: deviceIndexArbitrary,
+  edit: editArbitrary,
+  // A delay of 0 gives equal timestamps on two devices.
+  delayMs: fc.constantFrom(0, 1, MINUTE_MS, HOUR_MS),
 });
 
-const step: fc.Arbitrary<Step> = fc.oneof(
-  { weight: 90, arbitrary: fc.record({ type: fc.constant("edit"), deviceIndex, edit, delayMs }) },
-  { weight: 60, arbitrary: fc.record({ type: fc.constant("sync"), deviceIndex }) },
-  { weight: 30, arbitrary: interruptedSync },
-  { weight: 8, arbitrary: fc.record({ type: fc.constant("relaunch"), deviceIndex }) },
+const interruptedSyncArbitrary = fc.record({
+  type: fc.constant("interrupted-sync"),
+  deviceIndex: deviceIndexArbitrary,
+  interruption: fc.constantFrom(...INTERRUPTIONS),
+  requestIndex: fc.nat(12),
+  edit: editArbitrary,
+});
+
+function createDeviceStepArbitrary(type: "sync" | "relaunch"): fc.Arbitrary<Step> {
+  return fc.record({ type: fc.constant(type), deviceIndex: deviceIndexArbitrary });
+}
+
+const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
+  { weight: 90, arbitrary: editStepArbitrary },
+  { weight: 60, arbitrary: createDeviceStepArbitrary("sync") },
+  { weight: 30, arbitrary: interruptedSyncArbitrary },
+  { weight: 8, arbitrary: createDeviceStepArbitrary("relaunch") },
   { weight: 7, arbitrary: fc.constant({ type: "wait-35-days" }) },
   { weight: 4, arbitrary: fc.constant({ type: "expire-tokens" }) },
   { weight: 1, arbitrary: fc.constant({ type: "delete-zone" }) },
 );
 
 export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
-  clockSkewsMs: fc.tuple(clockSkewMs, clockSkewMs, clockSkewMs),
+  clockSkewsMs: fc.tuple(clockSkewArbitrary, clockSkewArbitrary, clockSkewArbitrary),
   pageSize: fc.constantFrom(200, 5, 1),
   maxBatchSize: fc.constantFrom(400, 4),
-  steps: fc.array(step, { maxLength: 120, size: "max" }),
+  steps: fc.array(stepArbitrary, { maxLength: 120, size: "max" }),
 });

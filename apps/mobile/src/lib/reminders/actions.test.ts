@@ -40,11 +40,18 @@ test("Done completes the task", async () => {
   expect(app.tasks.getTask("dentist")?.state).toBe("done");
 });
 
-test("Done cancels the remaining repeats and dismisses the earlier ones", async () => {
+test("Done cancels the remaining repeats", async () => {
   const app = await startTestReminders();
   await pressActionAt(app, "2027-01-08T09:31", "done");
 
-  expect(app.notifications.store.getState()).toMatchObject({ pending: [], displayed: [] });
+  expect(listPendingTimes(app)).toEqual([]);
+});
+
+test("Done dismisses the earlier repeats", async () => {
+  const app = await startTestReminders();
+  await pressActionAt(app, "2027-01-08T09:31", "done");
+
+  expect(app.notifications.getDisplayedNotifications()).toEqual([]);
 });
 
 test("Done completes a task that has open subtasks", async () => {
@@ -157,12 +164,21 @@ test("Done pressed while the app is not running counts for the day of the press"
   expect(relaunchedApp.tasks.getTask("dentist")?.dueAt).toBe("2027-01-09T09:00");
 });
 
-test("an action stays queued until its result is saved", async () => {
+test("an action whose result cannot be saved stays queued", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const app = await startTestReminders();
+  app.storage.remainingWriteCount = 0;
+
+  await pressActionAt(app, "2027-01-08T09:00", "done");
+
+  expect(app.notifications.store.getState().queuedActions).toHaveLength(1);
+});
+
+test("an action leaves the queue once its failed save succeeds", async () => {
   jest.spyOn(console, "warn").mockImplementation();
   const app = await startTestReminders();
   app.storage.remainingWriteCount = 0;
   await pressActionAt(app, "2027-01-08T09:00", "done");
-  expect(app.notifications.store.getState().queuedActions).toHaveLength(1);
 
   app.storage.remainingWriteCount = Infinity;
   await app.reminders.flushPendingWork();

@@ -70,7 +70,7 @@ test("a second reminder does not repeat a declined prompt", async () => {
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test("a denied prompt keeps the task's reminder", async () => {
+test("a denied prompt reports the missing permission", async () => {
   const notifications = createFakeNotifications({
     notifications: "requestable",
     promptResult: "blocked",
@@ -81,6 +81,18 @@ test("a denied prompt keeps the task's reminder", async () => {
   await waitForReconciliation();
 
   expect(getMissingPermission(app.reminders.permissions.getState())).toBe("notifications");
+});
+
+test("a denied prompt keeps the task's reminder", async () => {
+  const notifications = createFakeNotifications({
+    notifications: "requestable",
+    promptResult: "blocked",
+  });
+  const app = await startTestReminders([TASK_WITHOUT_REMINDER], notifications);
+
+  app.taskActions.updateTask("dentist", { reminderOn: true });
+  await waitForReconciliation();
+
   expect(app.tasks.getTask("dentist")?.reminderOn).toBe(true);
 });
 

@@ -67,7 +67,7 @@ test("a person entered without a name takes the name of the matched account", as
   ]);
 });
 
-test("a refused share keeps the task, records the reason and leaves the queue", async () => {
+test("a refused share keeps the task, with the reason", async () => {
   const { sender } = await setUpParticipants();
 
   const taskId = delegateNewTask(sender, ALEX);
@@ -77,6 +77,14 @@ test("a refused share keeps the task, records the reason and leaves the queue", 
     state: "delegated",
     share: { status: "failed", error: "You can't send a task to yourself." },
   });
+});
+
+test("a refused share leaves the queue", async () => {
+  const { sender } = await setUpParticipants();
+
+  delegateNewTask(sender, ALEX);
+  await deliverUpdates();
+
   expect(countQueueEntries(sender)).toBe(0);
 });
 
@@ -167,13 +175,21 @@ test.each(["completeTask", "deleteTask"] as const)("%s cancels an open share", a
   expect(getOnlyShare(server).status).toBe("cancelled");
 });
 
-test("taking back a dated task cancels its share and schedules it", async () => {
-  const { server, sender, sentTaskId } = await setUpPendingShare({ dueAt: "2027-01-15T00:00" });
+test("taking back a task cancels its share", async () => {
+  const { server, sender, sentTaskId } = await setUpPendingShare();
 
   sender.sharing.revokeDelegation(sentTaskId);
   await deliverUpdates();
 
   expect(getOnlyShare(server).status).toBe("cancelled");
+});
+
+test("taking back a dated task schedules it", async () => {
+  const { sender, sentTaskId } = await setUpPendingShare({ dueAt: "2027-01-15T00:00" });
+
+  sender.sharing.revokeDelegation(sentTaskId);
+  await deliverUpdates();
+
   expect(sender.tasks.getTask(sentTaskId)).toMatchObject({ state: "scheduled", share: null });
 });
 
@@ -231,7 +247,7 @@ test("restoring a task that was completed before it was sent gives Collected", a
   expect(sender.tasks.getTask(taskId)).toMatchObject({ state: "collected", share: null });
 });
 
-test("completing a repeating task cancels this occurrence and keeps the next one local", async () => {
+test("completing a repeating task cancels the share of this occurrence", async () => {
   const { server, sender, sentTaskId } = await setUpPendingShare({
     dueAt: "2027-01-08T00:00",
     repeatRule: { freq: "daily" },
@@ -244,6 +260,17 @@ test("completing a repeating task cancels this occurrence and keeps the next one
     status: "cancelled",
     dueAt: "2027-01-08T00:00:00.000Z",
   });
+});
+
+test("the next occurrence of a completed repeating task is not shared", async () => {
+  const { sender, sentTaskId } = await setUpPendingShare({
+    dueAt: "2027-01-08T00:00",
+    repeatRule: { freq: "daily" },
+  });
+
+  sender.taskActions.completeTask(sentTaskId);
+  await deliverUpdates();
+
   expect(sender.tasks.getTask(sentTaskId)).toMatchObject({ state: "scheduled", share: null });
 });
 

@@ -178,6 +178,15 @@ test("a device that reconnects 35 days after a deletion drops its unchanged copy
   expect([phone, tablet].flatMap(listActiveTitles)).toEqual([]);
 });
 
+test("an offline edit restores a task whose tombstone was purged", async () => {
+  const { phone, tablet } = await openPairAfterPurge();
+
+  tablet.taskActions.renameTask("task", "Edited");
+  await syncDevices(tablet, phone);
+
+  expect(phone.tasks.getTask("task")).toMatchObject({ title: "Edited", ...CHILDREN });
+});
+
 test("after a token expires, an unchanged task that the refetch omits is deleted", async () => {
   const { account, phone, tablet } = await openPairAfterPurge([{ title: "Kept" }]);
   expireChangeTokens(account);

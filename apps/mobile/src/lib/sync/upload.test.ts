@@ -74,7 +74,7 @@ test.each([
   expect(getZone(account).records.size).toBe(230);
 });
 
-test("a record that the server rejects stays pending and does not block the others", async () => {
+test("a record that the server rejects does not block the others", async () => {
   const { account, phone } = await openSyncedPair();
   account.maxBatchSize = 1;
   phone.syncStore.shouldRejectRecord = (id) => id === "b";
@@ -83,6 +83,16 @@ test("a record that the server rejects stays pending and does not block the othe
   await expect(syncDevices(phone)).rejects.toMatchObject({ code: "unknown" });
 
   expect(phone.syncStore.savedIds).toEqual(["a", "c"]);
+});
+
+test("a record that the server rejects stays in the outbox", async () => {
+  const { account, phone } = await openSyncedPair();
+  account.maxBatchSize = 1;
+  phone.syncStore.shouldRejectRecord = (id) => id === "b";
+
+  seedTasks(phone, [{ id: "a" }, { id: "b" }, { id: "c" }]);
+  await expect(syncDevices(phone)).rejects.toMatchObject({ code: "unknown" });
+
   expect([...phone.context.outbox.records.keys()]).toEqual(["b"]);
 });
 

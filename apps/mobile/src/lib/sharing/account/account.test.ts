@@ -19,18 +19,24 @@ import { listActiveTitles } from "../../../../test/test-core";
 
 const PUSH_TOKEN = { platform: "ios", token: "device-token" } as const;
 
+test("the token is kept in secure storage", async () => {
+  const { server, sender } = await setUpParticipants();
+  const [token] = server.sessions.keys();
+
+  expect(await sender.adapters.sharing.secureStorage.getItem("session-token.alex")).toBe(token);
+});
+
 test("the token is kept out of the task database", async () => {
   const { server, sender } = await setUpParticipants();
   await sender.database.flushWrites();
   const [token] = server.sessions.keys();
 
-  const { storage, sharing } = sender.adapters;
+  const { storage } = sender.adapters;
 
-  expect(await sharing.secureStorage.getItem("session-token.alex")).toBe(token);
   expect(JSON.stringify(await storage.multiGet(await storage.getAllKeys()))).not.toContain(token);
 });
 
-test("a 401 expires the session and keeps the queue", async () => {
+test("a 401 expires the session", async () => {
   const { server, sender } = await setUpParticipants();
   server.sessions.clear();
 
@@ -38,6 +44,15 @@ test("a 401 expires the session and keeps the queue", async () => {
   await deliverUpdates();
 
   expect(sender.sharing.account.store.getState()).toMatchObject({ user: ALEX, isExpired: true });
+});
+
+test("a 401 keeps the queue", async () => {
+  const { server, sender } = await setUpParticipants();
+  server.sessions.clear();
+
+  delegateNewTask(sender, MAYA);
+  await deliverUpdates();
+
   expect(countQueueEntries(sender)).toBe(1);
 });
 
@@ -129,13 +144,21 @@ test("sign-out revokes the session", async () => {
   expect([...server.sessions.values()]).toEqual([MAYA]);
 });
 
-test("sign-out empties the queue and marks a queued task as not sent", async () => {
+test("sign-out empties the queue", async () => {
+  const { sender } = await setUpParticipants();
+  delegateNewTask(sender, MAYA);
+
+  await sender.sharing.account.signOut();
+
+  expect(countQueueEntries(sender)).toBe(0);
+});
+
+test("sign-out marks a queued task as not sent", async () => {
   const { sender } = await setUpParticipants();
   const taskId = delegateNewTask(sender, MAYA);
 
   await sender.sharing.account.signOut();
 
-  expect(countQueueEntries(sender)).toBe(0);
   expect(sender.tasks.getTask(taskId)).toMatchObject({
     state: "delegated",
     share: { status: "failed" },

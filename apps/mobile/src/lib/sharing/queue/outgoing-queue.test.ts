@@ -135,7 +135,7 @@ test("polling fills the Inbox without a WebSocket", async () => {
   expect(listInboxTitles(recipient)).toEqual(["Book the venue"]);
 });
 
-test("a rate limit on one share does not hold back another", async () => {
+test("a rate limit on one share does not block another", async () => {
   const { server, sender, sentTaskId } = await setUpPendingShare();
   sender.network.fault = async (forwardRequest, { method }) =>
     method === "POST" ? createErrorResponse(429, "rate_limited") : forwardRequest();
@@ -195,6 +195,14 @@ test("a write waits for as long as its Undo is offered", async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(getOnlyShare(server).status).toBe("pending");
+});
+
+test("a write that waits for its Undo is not listed for the offline chip", async () => {
+  const { sender, sentTaskId } = await setUpPendingShare();
+
+  sender.undo.offerUndo("delete", sender.taskActions.deleteTask(sentTaskId));
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
   expect(sender.sharing.queue.listEntries(ALEX.id, sender.undo.store.getState().offer)).toEqual([]);
 });
 
@@ -220,7 +228,7 @@ test("an undone action sends nothing", async () => {
   expect(listRequestBodies(server, "PATCH /shares/:id")).toEqual([]);
 });
 
-test("a refused transition is dropped, with its reason on the task", async () => {
+test("a refused transition's reason is saved on the task", async () => {
   const { recipient, shareId, receivedTaskId } = await setUpPendingShare();
   recipient.network.fault = limitToShareWrites(async () =>
     createErrorResponse(404, "not_found", "It is gone."),
@@ -230,5 +238,16 @@ test("a refused transition is dropped, with its reason on the task", async () =>
   await deliverUpdates();
 
   expect(recipient.tasks.getTask(receivedTaskId)?.share?.error).toBe("It is gone.");
+});
+
+test("a refused transition leaves the queue", async () => {
+  const { recipient, shareId } = await setUpPendingShare();
+  recipient.network.fault = limitToShareWrites(async () =>
+    createErrorResponse(404, "not_found", "It is gone."),
+  );
+
+  recipient.sharing.inbox.acceptShare(shareId);
+  await deliverUpdates();
+
   expect(countQueueEntries(recipient)).toBe(0);
 });

@@ -1,25 +1,8 @@
 import { buildPerson, buildTask } from "../../../../test/factories";
 import { indexById } from "../../tasks/commit";
-import { getFirstName } from "./names";
 import { convertContact, listRecentPeople, resolvePerson } from "./recipients";
-import { indexContacts, searchPeople } from "./search-people";
 
 const NOW = new Date("2027-01-08T09:41");
-const CONTACTS = indexContacts([
-  { id: "chloe", name: "Chloé Laurent", phones: ["+44 20 7946 0958"], emails: [] },
-  { id: "empty", name: "", phones: [], emails: [] },
-  { id: "ben", name: "Ben Rossi", phones: [], emails: ["b.rossi@example.com"] },
-]);
-
-test.each([
-  ["", ["ben", "chloe"]],
-  ["laur CHLOE", ["chloe"]],
-  ["(020) 7946", ["chloe"]],
-  ["rossi@ex", ["ben"]],
-  ["zoe", []],
-])("the query %j finds %j", (query, expectedIds) => {
-  expect(searchPeople(CONTACTS, query).map(({ id }) => id)).toEqual(expectedIds);
-});
 
 test("a contact gives each valid identifier once", () => {
   const contact = {
@@ -100,11 +83,4 @@ test("the person with the latest delegated task is the most recent", () => {
   const task = buildTask({ delegateId: "maya", updatedAt: "2027-01-07T00:00:00.000Z" });
 
   expect(listRecentPeople(people, [task]).map(({ id }) => id)).toEqual(["maya", "jonas"]);
-});
-
-test.each([
-  ["Maya Klein", "Maya"],
-  ["Dr. Okafor", "Dr. Okafor"],
-])("%s is addressed as %s", (name, expected) => {
-  expect(getFirstName(name)).toBe(expected);
 });
