@@ -6,6 +6,7 @@ from drf_spectacular.utils import OpenApiResponse, extend_schema, inline_seriali
 from rest_framework import serializers
 
 from core.errors import ERROR_CODES, ERROR_DEFINITIONS, ErrorCode
+from core.serializers import SerializerClass
 
 ViewMethod = TypeVar("ViewMethod", bound=Callable[..., Any])
 
@@ -35,8 +36,8 @@ def document_operation(
     operation_id: str,
     *,
     responses: dict[int, Any],
-    body: type[serializers.Serializer[Any]] | None = None,
-    query: type[serializers.Serializer[Any]] | None = None,
+    body: SerializerClass | None = None,
+    query: SerializerClass | None = None,
     errors: Sequence[ErrorCode] = (),
     is_public: bool = False,
 ) -> Callable[[ViewMethod], ViewMethod]:

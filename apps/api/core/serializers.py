@@ -1,7 +1,10 @@
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
+
+SerializerClass = type[serializers.Serializer[Any]]
 
 # The lower bound of MySQL's DATETIME type.
 MIN_YEAR = 1000
@@ -27,9 +30,15 @@ class InstantField(serializers.DateTimeField):
         return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-def validate_input(
-    serializer_class: type[serializers.Serializer[Any]], data: object
-) -> dict[str, Any]:
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+def validate_input(serializer_class: SerializerClass, data: object) -> dict[str, Any]:
+    return dict(_get_serializer(serializer_class).run_validation(data))
+
+
+def serialize_output(serializer_class: SerializerClass, instance: object) -> dict[str, Any]:
+    return _get_serializer(serializer_class).to_representation(instance)
+
+
+@cache
+def _get_serializer(serializer_class: SerializerClass) -> serializers.Serializer[Any]:
+    """Return a stateless instance for all requests. A new one deep-copies each declared field."""
+    return serializer_class()

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from core.errors import ApiError, ErrorCode
 from core.openapi import document_operation
+from core.serializers import serialize_output
 from exports import services
 from exports.serializers import AccountDataSerializer, DataExportSerializer
 
@@ -18,7 +19,7 @@ class ExportListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Start an export of the account's data."""
         export = services.request_export(user=request.user)
-        return Response(DataExportSerializer(export).data, status=202)
+        return Response(serialize_output(DataExportSerializer, export), status=202)
 
 
 class ExportView(APIView):
@@ -28,7 +29,7 @@ class ExportView(APIView):
     def get(self, request: AuthenticatedRequest, export_id: UUID) -> Response:
         """Return an export's status."""
         export = services.get_export(user=request.user, export_id=export_id)
-        return Response(DataExportSerializer(export).data)
+        return Response(serialize_output(DataExportSerializer, export))
 
 
 class ExportFileView(APIView):

@@ -15,10 +15,22 @@ from accounts.models import User
 from notifications.live_updates import publish_shares_changed
 from shares.models import FeedEntry, Share
 
+# One row for each feed entry, with a key for every attribute that ShareSerializer reads. Building
+# the queryset once saves each request from resolving its columns and joins.
+FEED_ROWS = (
+    Share.objects.alias(feed_user_id=F("feed_entries__user_id"))
+    .values(
+        *(field.attname for field in Share._meta.fields),
+        sequence=F("feed_entries__sequence"),
+        sender_name=F("sender__display_name"),
+        recipient_name=F("recipient__display_name"),
+    )
+    .order_by("sequence")
+)
+
 
 @dataclass(frozen=True)
 class FeedPage:
-    # Each row has a key for every attribute of Share that ShareSerializer reads.
     shares: Sequence[Mapping[str, object]]
     cursor: int
     has_more: bool
@@ -45,17 +57,8 @@ def read_feed_page(*, user: User, since: int = 0) -> FeedPage:
     if since > user.feed_sequence:
         since = 0
 
-    # values() avoids building four model instances a row, which would dominate the request.
-    rows = list(
-        Share.objects.filter(feed_entries__user=user, feed_entries__sequence__gt=since)
-        .values(
-            *(field.attname for field in Share._meta.fields),
-            sequence=F("feed_entries__sequence"),
-            sender_name=F("sender__display_name"),
-            recipient_name=F("recipient__display_name"),
-        )
-        .order_by("sequence")[: settings.SHARE_PAGE_SIZE + 1]
-    )
+    changed_rows = FEED_ROWS.filter(feed_user_id=user.id, sequence__gt=since)
+    rows = list(changed_rows[: settings.SHARE_PAGE_SIZE + 1])
     page_rows = rows[: settings.SHARE_PAGE_SIZE]
     return FeedPage(
         shares=page_rows,

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from core.errors import ErrorCode
 from core.openapi import document_operation
-from core.serializers import validate_input
+from core.serializers import serialize_output, validate_input
 from shares import feed
 from shares.serializers import (
     CreateShareSerializer,
@@ -33,7 +33,7 @@ class ShareListView(APIView):
         """List the sent and received shares that changed after `since`, oldest change first."""
         query = validate_input(SharePageQuerySerializer, request.query_params)
         page = feed.read_feed_page(user=request.user, **query)
-        return Response(SharePageSerializer(page).data)
+        return Response(serialize_output(SharePageSerializer, page))
 
     @document_operation(
         "createShare",
@@ -51,7 +51,7 @@ class ShareListView(APIView):
         """Send a task. Repeating an `id` returns the current share with 200 and sends no push."""
         body = validate_input(CreateShareSerializer, request.data)
         share, is_new = creation.create_share(sender=request.user, **body)
-        return Response(ShareSerializer(share).data, status=201 if is_new else 200)
+        return Response(serialize_output(ShareSerializer, share), status=201 if is_new else 200)
 
 
 class ShareView(APIView):
@@ -68,7 +68,7 @@ class ShareView(APIView):
             share = updates.change_status(actor=request.user, share_id=share_id, **body)
         else:
             share = updates.edit_share(actor=request.user, share_id=share_id, **body)
-        return Response(ShareSerializer(share).data)
+        return Response(serialize_output(ShareSerializer, share))
 
 
 class RemindView(APIView):
@@ -80,4 +80,4 @@ class RemindView(APIView):
     def post(self, request: AuthenticatedRequest, share_id: UUID) -> Response:
         """Notify the recipient of an open share again, at most once an hour."""
         share = updates.remind_recipient(actor=request.user, share_id=share_id)
-        return Response(ShareSerializer(share).data)
+        return Response(serialize_output(ShareSerializer, share))

@@ -43,3 +43,8 @@ def test_poll_without_changes_runs_one_query(django_assert_num_queries, recipien
 
     with django_assert_num_queries(1):
         recipient.get("/shares", {"since": cursor})
+
+
+def test_poll_with_changes_runs_two_queries(django_assert_num_queries, recipient, share):
+    with django_assert_num_queries(2):
+        recipient.get("/shares")

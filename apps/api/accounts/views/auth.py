@@ -9,7 +9,7 @@ from accounts.services import sessions, sign_in
 from core.client_address import get_client_address
 from core.errors import ErrorCode
 from core.openapi import document_operation
-from core.serializers import validate_input
+from core.serializers import serialize_output, validate_input
 from core.views import PublicView
 
 
@@ -65,5 +65,5 @@ class SignOutView(APIView):
 
 
 def _build_token_response(session: Session) -> Response:
-    token = sessions.issue_token(session=session)
-    return Response(SessionTokenSerializer({"token": token, "user": session.user}).data)
+    session_token = {"token": sessions.issue_token(session=session), "user": session.user}
+    return Response(serialize_output(SessionTokenSerializer, session_token))

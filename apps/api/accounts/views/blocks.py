@@ -8,13 +8,15 @@ from accounts.serializers import BlockListSerializer
 from accounts.services import blocks
 from core.errors import ErrorCode
 from core.openapi import document_operation
+from core.serializers import serialize_output
 
 
 class BlockListView(APIView):
     @document_operation("listBlocks", responses={200: BlockListSerializer})
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the blocked users, newest first."""
-        return Response(BlockListSerializer({"blocks": blocks.list_blocks(user=request.user)}).data)
+        block_list = {"blocks": blocks.list_blocks(user=request.user)}
+        return Response(serialize_output(BlockListSerializer, block_list))
 
 
 class BlockView(APIView):

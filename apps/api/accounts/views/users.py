@@ -12,14 +12,14 @@ from accounts.serializers import (
 from accounts.services import deletion, matching, sessions, users
 from core.errors import ErrorCode
 from core.openapi import document_operation
-from core.serializers import validate_input
+from core.serializers import serialize_output, validate_input
 
 
 class CurrentUserView(APIView):
     @document_operation("getCurrentUser", responses={200: UserSerializer})
     def get(self, request: AuthenticatedRequest) -> Response:
         """Return the signed-in user's profile."""
-        return Response(UserSerializer(request.user).data)
+        return Response(serialize_output(UserSerializer, request.user))
 
     @document_operation(
         "updateCurrentUser", body=UpdateUserSerializer, responses={200: UserSerializer}
@@ -28,7 +28,7 @@ class CurrentUserView(APIView):
         """Set the display name."""
         body = validate_input(UpdateUserSerializer, request.data)
         users.set_display_name(user=request.user, **body)
-        return Response(UserSerializer(request.user).data)
+        return Response(serialize_output(UserSerializer, request.user))
 
     @document_operation("deleteAccount", responses={204: None})
     def delete(self, request: AuthenticatedRequest) -> Response:
@@ -69,4 +69,4 @@ class MatchUsersView(APIView):
             {"identifier": identifier, "user_id": user_id}
             for identifier, user_id in user_ids.items()
         ]
-        return Response(UserMatchListSerializer({"matches": matches}).data)
+        return Response(serialize_output(UserMatchListSerializer, {"matches": matches}))

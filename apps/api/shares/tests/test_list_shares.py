@@ -35,7 +35,25 @@ def test_cursor_gives_each_changed_share_once(sender, recipient, share):
     assert get_titles(recipient.get("/shares", {"since": cursor}).json()) == ["Second edit"]
 
 
-def test_pages_follow_change_order_until_has_more_is_false(settings, sender, recipient):
+def test_changed_share_moves_to_the_end(sender, recipient, share):
+    send_share(sender, recipient, title="Unchanged")
+
+    update_share(sender, share, title="Edited")
+
+    assert get_titles(recipient.get("/shares").json()) == ["Unchanged", "Edited"]
+
+
+def test_cursor_is_independent_of_the_other_participants_feed(sender, recipient, unrelated_user):
+    send_share(sender, unrelated_user)
+    send_share(sender, recipient, title="Fetched")
+    cursor = recipient.get("/shares").json()["cursor"]
+
+    send_share(sender, recipient, title="New")
+
+    assert get_titles(recipient.get("/shares", {"since": cursor}).json()) == ["New"]
+
+
+def test_pages_continue_until_has_more_is_false(settings, sender, recipient):
     settings.SHARE_PAGE_SIZE = 2
     for title in "ABCD":
         send_share(sender, recipient, title=title)
