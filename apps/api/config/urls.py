@@ -1,6 +1,6 @@
 from django.urls import include, path
 
-from core.views import HealthView
+from core.health import HealthView
 
 urlpatterns = [
     path("", include("shares.urls")),

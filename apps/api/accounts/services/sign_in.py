@@ -24,7 +24,7 @@ MAX_CODES_PER_ATTEMPT = 5
 
 @transaction.atomic
 def request_code(*, identifier: str, client_address: str) -> None:
-    """Send a new code. Earlier codes stay valid, so a stranger's request invalidates none."""
+    """Send a new code. Earlier codes stay valid, so another client cannot invalidate them."""
     if not is_email(identifier) and settings.SMS_GATEWAY is None:
         raise ApiError(ErrorCode.PHONE_SIGN_IN_UNAVAILABLE)
 

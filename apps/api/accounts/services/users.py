@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from accounts.models import User
+from accounts.models import Block, User
 from core.errors import ApiError, ErrorCode
 
 
@@ -18,6 +18,13 @@ def lock_users(*, actor: User, other_ids: Iterable[UUID] = ()) -> dict[UUID, Use
     if users[actor.id].deleted_at:
         raise ApiError(ErrorCode.NOT_AUTHENTICATED)
     return users
+
+
+def is_reachable(*, user: User, actor: User) -> bool:
+    """Return False for a deleted account and for one that blocks `actor`, without distinction."""
+    return (
+        user.deleted_at is None and not Block.objects.filter(blocker=user, blocked=actor).exists()
+    )
 
 
 @transaction.atomic

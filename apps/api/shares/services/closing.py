@@ -56,7 +56,7 @@ def _close_shares(
     pushed_shares = [
         share for share in shares if share.get_other_participant_id(actor) not in blocker_ids
     ]
-    # A deletion erases the name, and the push for a block must be the same as for a deletion.
+    # A stored push must not keep the name that an account deletion erases.
     enqueue_anonymous_pushes(shares=pushed_shares, event=ShareEvent(status), actor=actor)
 
 

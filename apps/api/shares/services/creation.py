@@ -5,13 +5,13 @@ from django.conf import settings
 from django.db import IntegrityError, transaction
 
 from accounts.models import User
-from accounts.services.users import lock_users
+from accounts.services.users import is_reachable, lock_users
 from core.errors import ApiError, ErrorCode
 from core.rate_limits import lock_quota
 from shares.events import ShareEvent, enqueue_share_push
 from shares.feed import append_to_feeds
 from shares.models import Share, ShareContent, ShareStatus
-from shares.services.validation import clean_due_date, is_reachable
+from shares.services.due_dates import clean_due_date
 
 
 @transaction.atomic

@@ -6,12 +6,12 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
-from accounts.services.users import lock_users
+from accounts.services.users import is_reachable, lock_users
 from core.errors import ApiError, ErrorCode
 from shares.events import ShareEvent, enqueue_share_push
 from shares.feed import append_to_feeds
 from shares.models import OPEN_STATUSES, Share, ShareContent
-from shares.services.validation import clean_due_date, is_reachable
+from shares.services.due_dates import clean_due_date
 from shares.transitions import Role, resolve_transition
 
 REMIND_INTERVAL = timedelta(hours=1)

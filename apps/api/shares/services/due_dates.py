@@ -1,15 +1,7 @@
 from datetime import time
 
-from accounts.models import Block, User
 from core.errors import ApiError, ErrorCode
 from shares.models import Share
-
-
-def is_reachable(*, user: User, actor: User) -> bool:
-    """Return False for a deleted account and for one that blocks `actor`, without distinction."""
-    return (
-        user.deleted_at is None and not Block.objects.filter(blocker=user, blocked=actor).exists()
-    )
 
 
 def clean_due_date(share: Share) -> None:
