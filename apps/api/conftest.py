@@ -6,7 +6,8 @@ import pytest
 from dev import inbox
 from dev import settings as dev_settings
 from tests.client import ApiClient
-from tests.factories import create_account, send_share
+from tests.endpoints import send_share
+from tests.factories import create_account
 
 # Hypothesis's deadline and health checks measure time, which varies with the machine's load.
 hypothesis.settings.register_profile(

@@ -14,7 +14,8 @@ from config.wsgi import application
 from core.models import RateLimitCounter
 from shares.models import Share
 from tests.client import OPENAPI_PATH
-from tests.factories import create_account, send_share
+from tests.endpoints import send_share
+from tests.factories import create_account
 
 CHECKS = [
     not_a_server_error,

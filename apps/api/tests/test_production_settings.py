@@ -25,10 +25,14 @@ def test_server_loads_without_the_development_directories(settings, tmp_path):
     assert result.returncode == 0, result.stderr
 
 
-def test_email_url_sets_tls_and_decoded_credentials():
+def test_email_url_enables_tls():
+    assert load_production_settings(EMAIL_URL="smtp+tls://smtp.invalid:587")["EMAIL_USE_TLS"]
+
+
+def test_email_url_password_is_percent_decoded():
     settings = load_production_settings(EMAIL_URL="smtp+tls://user:p%40ss@smtp.invalid:587")
 
-    assert (settings["EMAIL_USE_TLS"], settings["EMAIL_HOST_PASSWORD"]) == (True, "p@ss")
+    assert settings["EMAIL_HOST_PASSWORD"] == "p@ss"
 
 
 @pytest.mark.parametrize("name", MINIMAL_ENVIRONMENT)

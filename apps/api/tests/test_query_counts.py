@@ -4,7 +4,8 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
-from tests.factories import block_user, create_account, send_reminder, send_share, update_share
+from tests.endpoints import block_user, fetch_cursor, send_reminder, send_share, update_share
+from tests.factories import create_account
 
 REQUESTS = {
     "list": lambda sender, recipient, share: recipient.get("/shares"),
@@ -39,7 +40,7 @@ def test_query_count_is_constant_in_the_number_of_shares(monkeypatch, name):
 
 
 def test_poll_without_changes_runs_one_query(django_assert_num_queries, recipient, share):
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
 
     with django_assert_num_queries(1):
         recipient.get("/shares", {"since": cursor})

@@ -3,7 +3,7 @@ import uuid
 import pytest
 
 from tests.client import get_error
-from tests.factories import (
+from tests.endpoints import (
     block_user,
     list_shares,
     match_users,
@@ -21,8 +21,7 @@ def share_accepted_before_block(sender, recipient, share):
     return share
 
 
-def test_repeated_block_is_listed_once(clock, sender, recipient):
-    block_user(recipient, sender)
+def test_block_is_listed_with_the_senders_name(clock, sender, recipient):
     block_user(recipient, sender)
 
     assert recipient.get("/users/me/blocks").json()["blocks"] == [
@@ -32,6 +31,13 @@ def test_repeated_block_is_listed_once(clock, sender, recipient):
             "createdAt": "2027-01-15T09:00:00.000Z",
         }
     ]
+
+
+def test_repeated_block_is_listed_once(sender, recipient):
+    block_user(recipient, sender)
+    block_user(recipient, sender)
+
+    assert len(recipient.get("/users/me/blocks").json()["blocks"]) == 1
 
 
 def test_block_is_not_listed_for_the_blocked_sender(sender, recipient):
@@ -52,7 +58,7 @@ def test_other_users_still_match_the_blocker(sender, recipient, unrelated_user):
     assert len(match_users(unrelated_user, "maya@example.com").json()["matches"]) == 1
 
 
-def test_sending_to_a_blocker_looks_like_sending_to_a_missing_account(sender, recipient):
+def test_blocker_and_missing_account_refuse_a_share_identically(sender, recipient):
     block_user(recipient, sender)
 
     blocked_response = send_share(sender, recipient)
@@ -94,10 +100,15 @@ def test_blocked_sender_cannot_remind(sender, share_accepted_before_block):
     assert get_error(response) == (404, "recipient_not_found")
 
 
-def test_blocked_sender_cancels_without_a_push(sender, recipient, share_accepted_before_block):
+def test_blocked_sender_can_cancel(sender, share_accepted_before_block):
     response = update_share(sender, share_accepted_before_block, status="cancelled")
 
     assert response.json()["status"] == "cancelled"
+
+
+def test_blocked_sender_cancels_without_a_push(sender, recipient, share_accepted_before_block):
+    update_share(sender, share_accepted_before_block, status="cancelled")
+
     assert list_pushes(recipient) == []
 
 
@@ -105,6 +116,12 @@ def test_blocked_sender_is_deleted_without_a_push(sender, recipient, share_accep
     sender.delete("/users/me")
 
     assert list_pushes(recipient) == []
+
+
+def test_blocked_sender_fetches_the_completion(sender, recipient, share_accepted_before_block):
+    update_share(recipient, share_accepted_before_block, status="done")
+
+    assert list_shares(sender)[0]["status"] == "done"
 
 
 def test_unblocked_sender_can_send_again(sender, recipient):

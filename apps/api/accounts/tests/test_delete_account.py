@@ -10,14 +10,8 @@ from accounts.tests.sign_in import receive_code, sign_in
 from shares.models import OPEN_STATUSES, Share
 from tests.client import get_error
 from tests.concurrency import run_concurrently
-from tests.factories import (
-    SignedInClient,
-    block_user,
-    create_account,
-    list_shares,
-    send_share,
-    update_share,
-)
+from tests.endpoints import block_user, fetch_cursor, list_shares, send_share, update_share
+from tests.factories import SignedInClient, create_account
 from tests.messages import list_pushes
 
 
@@ -37,7 +31,7 @@ def test_deletion_revokes_every_session(sender):
 
 
 def test_recipient_fetches_the_cancellation_of_a_deleted_senders_share(sender, recipient, share):
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
 
     sender.delete("/users/me")
 

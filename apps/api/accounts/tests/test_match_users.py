@@ -1,5 +1,5 @@
 from tests.client import get_error
-from tests.factories import match_users
+from tests.endpoints import match_users
 
 
 def test_matches_echo_identifiers_as_sent(sender, recipient, unrelated_user):
@@ -17,7 +17,7 @@ def test_unknown_and_invalid_identifiers_are_omitted(sender, recipient):
     assert [match["userId"] for match in response.json()["matches"]] == [recipient.user_id]
 
 
-def test_accented_look_alike_does_not_match(sender, recipient):
+def test_accented_address_does_not_match_the_unaccented_one(sender, recipient):
     assert match_users(sender, "maya@exämple.com", "mäya@example.com").json() == {"matches": []}
 
 

@@ -42,13 +42,23 @@ def test_sign_out_keeps_other_devices_signed_in(sender):
     assert other_device.get("/users/me").status_code == 200
 
 
-def test_signing_out_other_sessions_revokes_only_those(sender, unrelated_user):
+def test_signing_out_other_sessions_revokes_them(sender):
     other_device = SignedInClient(sender.user)
 
     sender.delete("/users/me/other-sessions")
 
     assert other_device.get("/users/me").status_code == 401
+
+
+def test_signing_out_other_sessions_keeps_the_current_one(sender):
+    sender.delete("/users/me/other-sessions")
+
     assert sender.get("/users/me").status_code == 200
+
+
+def test_signing_out_other_sessions_keeps_those_of_other_users(sender, unrelated_user):
+    sender.delete("/users/me/other-sessions")
+
     assert unrelated_user.get("/users/me").status_code == 200
 
 

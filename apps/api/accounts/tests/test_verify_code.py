@@ -8,7 +8,7 @@ import pytest
 from accounts.models import User
 from accounts.tests.sign_in import (
     EMAIL,
-    STRANGER_ADDRESS,
+    OTHER_CLIENT_ADDRESS,
     derive_wrong_code,
     receive_code,
     sign_in,
@@ -94,7 +94,7 @@ def test_identifier_is_limited_to_50_failed_attempts_a_day():
     assert get_error(verify_code(receive_code())) == (429, "rate_limited")
 
 
-def test_requests_from_strangers_do_not_invalidate_the_code():
+def test_requests_from_other_clients_do_not_invalidate_the_code():
     code = receive_code()
     for index in range(10):
         receive_code(address=f"198.51.100.{index}")
@@ -103,7 +103,7 @@ def test_requests_from_strangers_do_not_invalidate_the_code():
 
 
 def test_code_works_after_the_client_address_changes():
-    assert verify_code(receive_code(), address=STRANGER_ADDRESS).status_code == 200
+    assert verify_code(receive_code(), address=OTHER_CLIENT_ADDRESS).status_code == 200
 
 
 def test_accented_domain_signs_in_to_a_separate_account():
@@ -126,11 +126,13 @@ def test_database_distinguishes_accents_in_identifiers():
 
 
 @pytest.mark.django_db(transaction=True)
-def test_50_concurrent_guesses_get_5_attempts_in_total():
+def test_only_5_of_50_concurrent_attempts_are_evaluated():
     wrong_code = derive_wrong_code(receive_code())
-    guesses = [partial(verify_code, wrong_code, address=f"198.51.100.{n}") for n in range(50)]
+    attempts = [
+        partial(verify_code, wrong_code, address=f"198.51.100.{index}") for index in range(50)
+    ]
 
-    errors = Counter(response.json()["code"] for response in run_concurrently(guesses))
+    errors = Counter(response.json()["code"] for response in run_concurrently(attempts))
 
     assert errors == {"code_incorrect": 5, "code_attempts_exceeded": 45}
 

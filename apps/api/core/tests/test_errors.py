@@ -3,7 +3,7 @@ from unittest.mock import Mock
 import pytest
 
 from tests.client import get_error
-from tests.factories import list_shares, send_share
+from tests.endpoints import list_shares, send_share
 
 
 def post_raw_body(client, body, content_type="application/json"):
@@ -78,11 +78,19 @@ def test_unknown_host_is_refused(settings, client):
     assert get_error(client.get("/health")) == (400, "malformed_request")
 
 
-def test_unexpected_exception_rolls_the_request_back(monkeypatch, sender, recipient):
+@pytest.fixture
+def _fail_after_saving_the_share(monkeypatch, sender):
     monkeypatch.setattr("notifications.outbox.enqueue_push", Mock(side_effect=RuntimeError))
     sender.raise_request_exception = False
 
-    response = send_share(sender, recipient)
 
-    assert get_error(response) == (500, "server_error")
+@pytest.mark.usefixtures("_fail_after_saving_the_share")
+def test_unexpected_exception_is_a_server_error(sender, recipient):
+    assert get_error(send_share(sender, recipient)) == (500, "server_error")
+
+
+@pytest.mark.usefixtures("_fail_after_saving_the_share")
+def test_unexpected_exception_rolls_the_request_back(sender, recipient):
+    send_share(sender, recipient)
+
     assert list_shares(recipient) == []

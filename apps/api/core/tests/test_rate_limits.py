@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.db import transaction
 
-from accounts.tests.sign_in import OWNER_ADDRESS, post_code_request
+from accounts.tests.sign_in import CLIENT_ADDRESS, post_code_request
 from core.models import RateLimitCounter
 from core.rate_limits import lock_quota
 from core.tasks import purge_expired_counters
@@ -16,7 +16,7 @@ def test_purge_skips_an_expired_counter_that_a_request_has_locked(clock):
     clock.shift(timedelta(hours=1))
 
     with transaction.atomic():
-        quota = lock_quota("code_requests_per_ip", OWNER_ADDRESS)
+        quota = lock_quota("code_requests_per_ip", CLIENT_ADDRESS)
         run_concurrently([purge_expired_counters])
 
     assert list(RateLimitCounter.objects.all()) == [quota.counter]

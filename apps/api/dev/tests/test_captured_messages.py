@@ -4,7 +4,7 @@ from unittest.mock import ANY
 import pytest
 
 from accounts.tests.sign_in import post_code_request
-from tests.factories import send_share
+from tests.endpoints import send_share
 
 pytestmark = pytest.mark.urls("dev.urls")
 

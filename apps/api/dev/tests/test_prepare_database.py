@@ -19,7 +19,7 @@ def test_missing_database_is_created_with_the_test_logins():
     assert names == {"Alex Rivera", "Maya Klein", "Jonas Tan"}
 
 
-def test_unreachable_database_gives_one_line_and_exit_code_1():
+def test_unreachable_database_fails_with_a_one_line_error():
     address = f"127.0.0.1:{find_free_port()}"
 
     result = run_dev_command("prepare_database", database_url=f"mysql://root@{address}/offhand")

@@ -9,7 +9,7 @@ from moto import mock_aws
 
 from exports import tasks
 from tests.client import get_error
-from tests.factories import block_user, send_share
+from tests.endpoints import block_user, send_share
 from tests.production_settings import load_production_settings
 
 

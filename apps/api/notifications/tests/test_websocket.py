@@ -3,7 +3,8 @@ from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
-from tests.factories import SignedInClient, send_share, update_share
+from tests.endpoints import send_share, update_share
+from tests.factories import SignedInClient
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

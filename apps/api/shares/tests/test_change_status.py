@@ -1,10 +1,18 @@
 import pytest
 
-from dev import inbox
 from shares.models import Share
 from tests.client import get_error
-from tests.factories import update_share
+from tests.endpoints import update_share
 from tests.messages import list_push_events, list_pushes
+
+# Each tuple is (source status, target status, push event).
+RECIPIENT_TRANSITIONS = [
+    ("pending", "accepted", "accepted"),
+    ("pending", "declined", "declined"),
+    ("accepted", "done", "done"),
+    ("accepted", "declined", "declined"),
+    ("done", "accepted", "reopened"),
+]
 
 
 def attempt_transition(client, share, source, target):
@@ -12,30 +20,29 @@ def attempt_transition(client, share, source, target):
     return update_share(client, share, status=target)
 
 
-@pytest.mark.parametrize(
-    ("source", "target", "expected_event"),
-    [
-        ("pending", "accepted", "accepted"),
-        ("pending", "declined", "declined"),
-        ("accepted", "done", "done"),
-        ("accepted", "declined", "declined"),
-        ("done", "accepted", "reopened"),
-    ],
-)
+@pytest.mark.parametrize(("source", "target"), [row[:2] for row in RECIPIENT_TRANSITIONS])
+def test_recipient_transition_sets_the_status(recipient, share, source, target):
+    assert attempt_transition(recipient, share, source, target).json()["status"] == target
+
+
+@pytest.mark.parametrize(("source", "target", "expected_event"), RECIPIENT_TRANSITIONS)
 def test_recipient_transition_notifies_the_sender(
     sender, recipient, share, source, target, expected_event
 ):
-    response = attempt_transition(recipient, share, source, target)
+    attempt_transition(recipient, share, source, target)
 
-    assert response.json()["status"] == target
     assert list_push_events(sender) == [expected_event]
 
 
 @pytest.mark.parametrize("source", ["pending", "accepted"])
-def test_cancellation_notifies_the_recipient(sender, recipient, share, source):
-    response = attempt_transition(sender, share, source, "cancelled")
+def test_sender_cancels_an_open_share(sender, share, source):
+    assert attempt_transition(sender, share, source, "cancelled").json()["status"] == "cancelled"
 
-    assert response.json()["status"] == "cancelled"
+
+@pytest.mark.parametrize("source", ["pending", "accepted"])
+def test_cancellation_notifies_the_recipient(sender, recipient, share, source):
+    attempt_transition(sender, share, source, "cancelled")
+
     assert list_push_events(recipient) == ["cancelled"]
 
 
@@ -53,14 +60,19 @@ def test_transition_sets_updated_at(clock, recipient, share):
     assert response.json()["updatedAt"] == "2027-01-15T09:01:00.000Z"
 
 
-def test_repeated_transition_changes_nothing(recipient, share):
+def test_repeated_transition_returns_the_unchanged_share(recipient, share):
     first_response = update_share(recipient, share, status="declined")
-    inbox.clear_messages()
 
     second_response = update_share(recipient, share, status="declined")
 
     assert second_response.json() == first_response.json()
-    assert inbox.list_messages() == []
+
+
+def test_repeated_transition_sends_one_push(sender, recipient, share):
+    update_share(recipient, share, status="declined")
+    update_share(recipient, share, status="declined")
+
+    assert list_push_events(sender) == ["declined"]
 
 
 @pytest.mark.parametrize("target", ["accepted", "declined", "done"])

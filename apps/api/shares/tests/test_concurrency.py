@@ -7,7 +7,8 @@ import pytest
 
 from shares.models import Share
 from tests.concurrency import run_concurrently
-from tests.factories import create_account, list_shares, send_reminder, send_share, update_share
+from tests.endpoints import list_shares, send_reminder, send_share, update_share
+from tests.factories import create_account
 from tests.messages import list_push_events
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -17,17 +18,22 @@ def count_statuses(responses):
     return Counter(response.status_code for response in responses)
 
 
-def test_duplicate_posts_make_one_share_and_one_push(sender, recipient):
+def test_duplicate_posts_create_one_share(sender, recipient):
     send = partial(send_share, sender, recipient, id=str(uuid.uuid4()))
 
     responses = run_concurrently([send] * 20)
 
     assert count_statuses(responses) == {201: 1, 200: 19}
     assert len(list_shares(recipient)) == 1
+
+
+def test_duplicate_posts_send_one_push(sender, recipient):
+    run_concurrently([partial(send_share, sender, recipient, id=str(uuid.uuid4()))] * 20)
+
     assert list_push_events(recipient) == ["created"]
 
 
-def test_one_id_from_different_senders_makes_one_share():
+def test_one_id_from_different_senders_creates_one_share():
     share_id = str(uuid.uuid4())
     sends = [partial(send_share, create_account(), create_account(), id=share_id) for _ in range(5)]
 

@@ -2,7 +2,7 @@ import pytest
 
 from notifications.models import OutgoingMessage
 from tests.client import get_error
-from tests.factories import list_shares, send_share, update_share
+from tests.endpoints import list_shares, send_share, update_share
 from tests.messages import list_pushes
 
 SHARE_ID = "5f0c7f0e-6f0b-4d7c-9d55-0a3a1c2b9e41"
@@ -13,9 +13,9 @@ def test_new_share_is_returned_with_both_participants(clock, sender, recipient):
         sender,
         recipient,
         id=SHARE_ID,
-        title="  Buy stamps ",
-        note="  Second class\n",
-        dueAt="2027-01-16T18:30:00+01:00",
+        title="Buy stamps",
+        note="Second class",
+        dueAt="2027-01-16T17:30:00.000Z",
         hasTime=True,
         reminderOn=True,
     )
@@ -28,7 +28,7 @@ def test_new_share_is_returned_with_both_participants(clock, sender, recipient):
         "toUserId": recipient.user_id,
         "toDisplayName": "Maya Klein",
         "title": "Buy stamps",
-        "note": "  Second class\n",
+        "note": "Second class",
         "dueAt": "2027-01-16T17:30:00.000Z",
         "hasTime": True,
         "reminderOn": True,
@@ -38,6 +38,16 @@ def test_new_share_is_returned_with_both_participants(clock, sender, recipient):
         "createdAt": "2027-01-15T09:00:00.000Z",
         "updatedAt": "2027-01-15T09:00:00.000Z",
     }
+
+
+def test_title_is_trimmed(sender, recipient):
+    assert send_share(sender, recipient, title="  Buy stamps ").json()["title"] == "Buy stamps"
+
+
+def test_due_at_is_converted_to_utc(sender, recipient):
+    response = send_share(sender, recipient, dueAt="2027-01-16T18:30:00+01:00", hasTime=True)
+
+    assert response.json()["dueAt"] == "2027-01-16T17:30:00.000Z"
 
 
 def test_recipient_gets_a_push(sender, recipient):
@@ -54,7 +64,7 @@ def test_recipient_gets_a_push(sender, recipient):
     ]
 
 
-def test_share_is_created_without_a_push_gateway(settings, sender, recipient):
+def test_new_share_stores_no_push_without_a_gateway(settings, sender, recipient):
     settings.PUSH_GATEWAY = None
 
     assert send_share(sender, recipient).status_code == 201
@@ -86,6 +96,7 @@ def test_id_cannot_be_reused_for_another_recipient(sender, unrelated_user, share
     [
         pytest.param("title", "a" * 199 + "🎉", id="longest title"),
         pytest.param("note", "🎉" * 10_000, id="longest note"),
+        pytest.param("note", "  Second class\n", id="whitespace around a note"),
         pytest.param("title", "'; -- <b>{name}</b> 100%s \\", id="metacharacters"),
     ],
 )
@@ -110,11 +121,16 @@ def test_text_reaches_the_recipient_unchanged(sender, recipient, field, text):
         pytest.param("dueAt", "9999-12-31T23:00:00-01:00", id="year after 9999"),
     ],
 )
-def test_invalid_field_is_named_and_nothing_is_created(sender, recipient, field, value):
+def test_invalid_field_is_refused_by_name(sender, recipient, field, value):
     response = send_share(sender, recipient, **{field: value})
 
     assert get_error(response) == (400, "validation_failed")
     assert list(response.json()["fields"]) == [field]
+
+
+def test_refused_share_is_not_stored(sender, recipient):
+    send_share(sender, recipient, dueAt="2027-01-16T17:30:00Z", hasTime=False)
+
     assert list_shares(recipient) == []
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from dev import inbox
 from tests.client import get_error
-from tests.factories import list_shares, send_share, update_share
+from tests.endpoints import list_shares, send_share, update_share
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import uuid
 import pytest
 
 from tests.client import get_error
-from tests.factories import list_shares, send_reminder, send_share, update_share
+from tests.endpoints import list_shares, send_reminder, send_share, update_share
 
 
 def test_unrelated_user_lists_only_their_own_shares(sender, unrelated_user, share):
@@ -23,7 +23,7 @@ def test_unrelated_user_cannot_update_a_share(sender, unrelated_user, share, fie
     assert list_shares(sender) == [share]
 
 
-def test_share_of_other_users_looks_like_a_missing_one(unrelated_user, share):
+def test_unrelated_and_missing_shares_get_the_same_response(unrelated_user, share):
     existing_response = update_share(unrelated_user, share, status="accepted")
     missing_response = update_share(unrelated_user, {"id": uuid.uuid4()}, status="accepted")
 

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.client import get_error
-from tests.factories import create_account, list_shares, send_share, update_share
+from tests.endpoints import fetch_cursor, list_shares, send_share, update_share
+from tests.factories import create_account
 
 
 def get_titles(page):
@@ -19,7 +20,7 @@ def test_sender_without_a_name_is_listed_with_null(recipient):
 
 
 def test_current_cursor_gives_an_empty_page(recipient, share):
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
 
     page = recipient.get("/shares", {"since": cursor}).json()
 
@@ -28,7 +29,7 @@ def test_current_cursor_gives_an_empty_page(recipient, share):
 
 def test_cursor_gives_each_changed_share_once(sender, recipient, share):
     send_share(sender, recipient, title="Unchanged")
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
     update_share(sender, share, title="First edit")
     update_share(sender, share, title="Second edit")
 
@@ -46,7 +47,7 @@ def test_changed_share_moves_to_the_end(sender, recipient, share):
 def test_cursor_is_independent_of_the_other_participants_feed(sender, recipient, unrelated_user):
     send_share(sender, unrelated_user)
     send_share(sender, recipient, title="Fetched")
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
 
     send_share(sender, recipient, title="New")
 

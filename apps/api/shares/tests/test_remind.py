@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from tests.client import get_error
-from tests.factories import send_reminder, update_share
+from tests.endpoints import fetch_cursor, send_reminder, update_share
 from tests.messages import list_push_events
 
 
@@ -12,7 +12,7 @@ def test_reminder_sends_a_push(sender, recipient, share):
 
 
 def test_polling_recipient_fetches_the_reminder(clock, sender, recipient, share):
-    cursor = recipient.get("/shares").json()["cursor"]
+    cursor = fetch_cursor(recipient)
 
     send_reminder(sender, share)
 

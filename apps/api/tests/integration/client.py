@@ -26,7 +26,7 @@ class StackClient(httpx.Client):
         )
         self.stack = stack
 
-    # These signatures match ApiClient's, so that tests.factories works with both clients.
+    # These signatures match ApiClient's, so that tests.endpoints works with both clients.
     def post(self, path, body=None):
         return super().post(path, json=body)
 

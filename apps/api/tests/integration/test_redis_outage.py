@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from redis import Redis
 
 from dev.stack.processes import LOOPBACK, wait_until
-from tests.factories import list_shares, send_share, update_share
+from tests.endpoints import list_shares, send_share, update_share
 from tests.integration.client import receive_event
 
 

@@ -5,7 +5,7 @@ from websockets.exceptions import ConnectionClosedError
 
 from dev.inbox import extract_code
 from dev.stack.processes import wait_until
-from tests.factories import send_share
+from tests.endpoints import send_share
 from tests.integration.client import receive_event
 
 
