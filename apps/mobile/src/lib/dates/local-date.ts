@@ -54,9 +54,24 @@ export function getMinuteOfDay(time: LocalTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
-// Avoids dayjs's format parser, because statistics call this once per archived task.
 export function toLocalDate(instant: Date): LocalDate {
-  return `${instant.getFullYear()}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
+  const year = String(instant.getFullYear()).padStart(4, "0");
+  return `${year}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
+}
+
+/** Returns `toLocalDate` for a long series of instants. Consecutive ones of one day convert once. */
+export function createLocalDateConverter(): (instantMs: number) => LocalDate {
+  let day = { date: "", startMs: 0, endMs: 0 };
+  return (instantMs) => {
+    if (instantMs < day.startMs || instantMs >= day.endMs) {
+      day = {
+        date: toLocalDate(new Date(instantMs)),
+        startMs: new Date(instantMs).setHours(0, 0, 0, 0),
+        endMs: new Date(instantMs).setHours(24, 0, 0, 0),
+      };
+    }
+    return day.date;
+  };
 }
 
 export function toLocalDateTime(instant: Date): LocalDateTime {

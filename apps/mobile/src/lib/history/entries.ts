@@ -1,4 +1,5 @@
-import { toLocalDate, type LocalDate } from "../dates/local-date";
+import { findPartitionIndex } from "../binary-search";
+import { createLocalDateConverter, type LocalDate } from "../dates/local-date";
 import { mergeIntoOrder } from "../merge-into-order";
 import { normalizeSearchText } from "../search-text";
 import type { Task, TaskChange } from "../tasks/model";
@@ -11,11 +12,24 @@ export type HistoryEntry = {
   searchText: string;
 };
 
+type Completion = Pick<HistoryEntry, "task" | "completedAtMs">;
+
 export type HistoryDay = { date: LocalDate; taskCount: number };
 
 /** Returns the entries of `tasks`, newest first. */
 export function createEntries(tasks: Iterable<Task>): HistoryEntry[] {
-  return Array.from(tasks, createEntry).sort(compareEntries);
+  const convertToLocalDate = createLocalDateConverter();
+  return Array.from(tasks, (task) => ({
+    task,
+    completedAtMs: Date.parse(task.completedAt ?? task.createdAt),
+  }))
+    .sort(compareCompletions)
+    .map(({ task, completedAtMs }) => ({
+      task,
+      completedAtMs,
+      date: convertToLocalDate(completedAtMs),
+      searchText: normalizeSearchText(task.note ? `${task.title}\n${task.note}` : task.title),
+    }));
 }
 
 /** Returns `entries` itself when `changes` touch no archived task. */
@@ -28,7 +42,11 @@ export function updateEntries(
   if (removedTasks.size === 0 && addedTasks.length === 0) return entries;
 
   const unchangedEntries = entries.filter((entry) => !removedTasks.has(entry.task));
-  return mergeIntoOrder(unchangedEntries, addedTasks.map(createEntry), compareEntries);
+  return mergeIntoOrder<HistoryEntry>(
+    unchangedEntries,
+    createEntries(addedTasks),
+    compareCompletions,
+  );
 }
 
 /** Returns the day whose first entry is at `index`, or `null` if that entry continues a day. */
@@ -38,22 +56,10 @@ export function getDayStartingAt(
 ): HistoryDay | null {
   const date = entries[index]?.date;
   if (date === undefined || date === entries[index - 1]?.date) return null;
-  let taskCount = 1;
-  while (entries[index + taskCount]?.date === date) taskCount += 1;
-  return { date, taskCount };
+  return { date, taskCount: findPartitionIndex(entries, (entry) => entry.date >= date) - index };
 }
 
-function createEntry(task: Task): HistoryEntry {
-  const completedAt = new Date(task.completedAt ?? task.createdAt);
-  return {
-    task,
-    completedAtMs: completedAt.getTime(),
-    date: toLocalDate(completedAt),
-    searchText: normalizeSearchText(task.note ? `${task.title}\n${task.note}` : task.title),
-  };
-}
-
-function compareEntries(first: HistoryEntry, second: HistoryEntry): number {
+function compareCompletions(first: Completion, second: Completion): number {
   return second.completedAtMs - first.completedAtMs || (first.task.id < second.task.id ? -1 : 1);
 }
 

@@ -16,7 +16,7 @@ export function searchEntries(
 
 /**
  * Returns `searchEntries` for `entries`, with the results of the query's prefixes cached. A typed
- * character then scans only the previous matches, and a deleted one scans nothing.
+ * character then scans only the previous matches for the last term, and a deleted one scans nothing.
  */
 export function createIncrementalSearch(
   entries: readonly HistoryEntry[],
@@ -27,7 +27,9 @@ export function createIncrementalSearch(
     prefixResults = prefixResults.filter((result) => query.startsWith(result.query));
     const closestResult = prefixResults.at(-1);
     if (closestResult?.query === query) return closestResult.matches;
-    const matches = searchEntries(closestResult?.matches ?? entries, terms);
+    const matchedTerms = closestResult?.query.split(" ") ?? [];
+    const newTerms = terms.filter((term) => !matchedTerms.includes(term));
+    const matches = searchEntries(closestResult?.matches ?? entries, newTerms);
     prefixResults.push({ query, matches });
     return matches;
   };

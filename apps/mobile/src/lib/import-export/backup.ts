@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import { settingsSchema } from "../settings/settings";
-import { personSchema } from "../tasks/model";
+import { personSchema, type Task } from "../tasks/model";
+import { selectLaterVersion } from "../tasks/versioning";
 import type { ImportContents } from "./import-contents";
 import { ImportError } from "./import-error";
-import { validateTasks } from "./validate-tasks";
+import { DAMAGED_ENTRY_REASON, validateTasks } from "./validate-tasks";
 
 const BACKUP_FORMAT = "offhand-backup";
 const BACKUP_VERSION = 1;
@@ -41,13 +42,28 @@ export function parseBackup(text: string): ImportContents {
   const { tasks, skippedItems } = validateTasks(body.tasks);
   const people = body.people.flatMap((value, index) => {
     const person = personSchema.safeParse(value).data;
-    if (!person)
-      skippedItems.push({ label: `Person ${index + 1}`, reason: "Its entry is damaged." });
-    return person ?? [];
+    if (person) return person;
+    skippedItems.push({ label: `Person ${index + 1}`, reason: DAMAGED_ENTRY_REASON });
+    return [];
   });
 
   const { settings } = body;
-  return { formatName: "Offhand backup", isBackup: true, tasks, people, settings, skippedItems };
+  return {
+    formatName: "Offhand backup",
+    isBackup: true,
+    tasks: listLatestVersions(tasks),
+    people,
+    settings,
+    skippedItems,
+  };
+}
+
+/** A recovery file can hold several versions of one task. */
+function listLatestVersions(tasks: Task[]): Task[] {
+  const tasksById = new Map<string, Task>();
+  for (const task of tasks)
+    tasksById.set(task.id, selectLaterVersion(tasksById.get(task.id), task));
+  return [...tasksById.values()];
 }
 
 function parseBody(text: string): BackupBody {

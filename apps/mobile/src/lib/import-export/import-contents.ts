@@ -8,6 +8,7 @@ export type ImportContents = {
   formatName: string;
   /** Only a backup has edit times, so only its records can update existing ones. */
   isBackup: boolean;
+  /** Each id occurs once. */
   tasks: Task[];
   people: Person[];
   settings: Partial<Settings>;

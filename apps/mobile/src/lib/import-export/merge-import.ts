@@ -4,10 +4,10 @@ import { indexById } from "../tasks/commit";
 import type { Task, Tombstone } from "../tasks/model";
 import { sortSubtasks } from "../tasks/subtasks";
 import type { TaskStore } from "../tasks/task-store";
-import { getNextTimestamp, type VersionedRecord } from "../tasks/versioning";
+import { getNextTimestamp, selectLaterVersion, type VersionedRecord } from "../tasks/versioning";
 import type { ImportContents } from "./import-contents";
 
-const TASKS_PER_COMMIT = 2500;
+const TASKS_PER_COMMIT = 10_000;
 
 export type ImportCounts = { addedCount: number; updatedCount: number; unchangedCount: number };
 
@@ -19,7 +19,7 @@ export async function previewImport(
   contents: ImportContents,
 ): Promise<ImportCounts> {
   await core.tasks.loadArchive();
-  const tasks = listLatestVersions(contents.tasks);
+  const { tasks } = contents;
   const savedTasks = listTasksToSave(core.tasks, tasks, contents.isBackup);
   const updatedCount = savedTasks.filter((task) => core.tasks.getTask(task.id)).length;
   return {
@@ -37,11 +37,13 @@ export async function applyImport(
 ): Promise<void> {
   await core.tasks.loadArchive();
   const localPeople = core.tasks.store.getState().people;
-  const people = contents.people.map((person) => selectLater(localPeople.get(person.id), person));
+  const people = contents.people.map((person) =>
+    selectLaterVersion(localPeople.get(person.id), person),
+  );
   core.tasks.commitRecords({ people }, "import");
   core.settings.setState((settings) => mergeSettings(settings, contents.settings));
 
-  const tasks = listLatestVersions(contents.tasks);
+  const { tasks } = contents;
   for (let start = 0; start < tasks.length; start += TASKS_PER_COMMIT) {
     const batch = tasks.slice(start, start + TASKS_PER_COMMIT);
     const savedTasks = listTasksToSave(core.tasks, batch, contents.isBackup);
@@ -49,13 +51,6 @@ export async function applyImport(
     await core.database.flushWrites();
     reportProgress?.((start + batch.length) / tasks.length);
   }
-}
-
-/** A recovery file can hold several versions of one task. */
-function listLatestVersions(tasks: Task[]): Task[] {
-  const tasksById = new Map<string, Task>();
-  for (const task of tasks) tasksById.set(task.id, selectLater(tasksById.get(task.id), task));
-  return [...tasksById.values()];
 }
 
 function listTasksToSave(store: TaskStore, importedTasks: Task[], isBackup: boolean): Task[] {
@@ -70,6 +65,7 @@ function listTasksToSave(store: TaskStore, importedTasks: Task[], isBackup: bool
 
 /** Stamps the records of a deleted task later than their tombstones, so that sync keeps them. */
 function supersedeTombstones(task: Task, tombstones: Tombstones, now: Date): Task {
+  if (tombstones.size === 0) return task;
   function stampIfDeleted<Value extends VersionedRecord>(record: Value): Value {
     const deletedAt = tombstones.get(record.id)?.deletedAt;
     return deletedAt ? { ...record, updatedAt: getNextTimestamp(deletedAt, now) } : record;
@@ -101,13 +97,6 @@ function mergeTask(local: Task, imported: Task, tombstones: Tombstones): Task | 
     subtasks: sortSubtasks(indexById([...local.subtasks, ...laterSubtasks]).values()),
     repeatRule: hasLaterRule ? imported.repeatRule : local.repeatRule,
   };
-}
-
-function selectLater<Value extends VersionedRecord>(
-  first: Value | undefined,
-  second: Value,
-): Value {
-  return first && first.updatedAt >= second.updatedAt ? first : second;
 }
 
 /** An imported setting applies only where the user has not changed the default. */

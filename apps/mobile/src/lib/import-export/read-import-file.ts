@@ -31,7 +31,7 @@ function decodeText(bytes: Uint8Array): string {
   // NUL is valid UTF-8, but only binary and UTF-16 files contain it.
   if (bytes.includes(0)) throw new ImportError(message);
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes).replace(/\r+\n?/g, "\n");
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
     throw new ImportError(message);
   }
@@ -40,6 +40,10 @@ function decodeText(bytes: Uint8Array): string {
 function parseContents(text: string, extension: string, now: Date): ImportContents {
   if (!text.trim()) throw new ImportError("This file is empty.");
   if (extension === "json" || /^\s*\{\s*"/.test(text)) return parseBackup(text);
+  return parseTaskList(text.replace(/\r+\n?/g, "\n"), extension, now);
+}
+
+function parseTaskList(text: string, extension: string, now: Date): ImportContents {
   if (extension === "ics" || /^\s*BEGIN:VCALENDAR/i.test(text)) {
     return convertItems("iCalendar", parseICalendar(text), now);
   }

@@ -4,6 +4,8 @@ import { findLimitViolation } from "../tasks/limits";
 import { taskSchema, type Task } from "../tasks/model";
 import type { ImportContents, SkippedItem } from "./import-contents";
 
+export const DAMAGED_ENTRY_REASON = "Its entry is damaged.";
+
 const titledSchema = z.object({ title: z.string() });
 
 /** Keeps the values that are valid tasks, and says why each other one is skipped. */
@@ -21,7 +23,7 @@ export function validateTasks(values: unknown[]): Pick<ImportContents, "tasks" |
     const title = titledSchema.safeParse(value).data?.title;
     skippedItems.push({
       label: title || `Task ${index + 1}`,
-      reason: limitViolation ?? (title === "" ? "It has no title." : "Its entry is damaged."),
+      reason: limitViolation ?? (title === "" ? "It has no title." : DAMAGED_ENTRY_REASON),
     });
   });
   return { tasks, skippedItems };

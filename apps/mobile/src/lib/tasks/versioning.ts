@@ -11,6 +11,14 @@ export function getNextTimestamp(previous: Instant, now: Date): Instant {
   return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
 }
 
+/** Returns `first` on a tie. */
+export function selectLaterVersion<Value extends VersionedRecord>(
+  first: Value | undefined,
+  second: Value,
+): Value {
+  return first && first.updatedAt >= second.updatedAt ? first : second;
+}
+
 export function toTaskRecord({ subtasks, repeatRule, ...record }: Task): TaskRecord {
   return record;
 }
