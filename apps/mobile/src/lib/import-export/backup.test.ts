@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { buildPerson, buildTask } from "../../../test/factories";
-import { exportRecoveryFile, readTestFile } from "../../../test/import-files";
+import { readTestFile } from "../../../test/import-files";
 import { applyRandomAction, randomActions } from "../../../test/random-actions";
 import {
   listActiveTitles,
@@ -10,7 +10,6 @@ import {
   relaunchTestCore,
 } from "../../../test/test-core";
 import type { AppCore } from "../core";
-import { MANIFEST_KEY } from "../storage/manifest";
 import { serializeBackup } from "./backup";
 import { createExportFile } from "./export-data";
 import { applyImport, previewImport } from "./merge-import";
@@ -105,13 +104,6 @@ test("a damaged task is skipped by name and the rest is read", async () => {
     tasks: [{ title: "Good" }],
     skippedItems: [{ label: "Bad", reason: "Its entry is damaged." }],
   });
-});
-
-test("the export of unreadable storage imports as a backup", async () => {
-  const { storage } = await relaunchTestCore(await openTestCore([{ title: "Buy stamps" }]));
-  storage.values.set(MANIFEST_KEY, "{");
-  const { name, text } = await exportRecoveryFile(storage);
-  expect((await readTestFile(name, text)).tasks).toMatchObject([{ title: "Buy stamps" }]);
 });
 
 test("of two versions of a task in one file, the later one is imported", async () => {

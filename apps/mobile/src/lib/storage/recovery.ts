@@ -12,25 +12,36 @@ export type RecoveredDocument = {
 
 /** Reads whatever can be read, without the manifest and without writing. */
 export async function recoverDocuments(storage: KeyValueStorage): Promise<RecoveredDocument[]> {
+  const storedValues = await readAllValues(storage);
   const versions = new Map<string, { name: string; keys: string[] }>();
-  for (const key of await storage.getAllKeys()) {
+  for (const key of storedValues.keys()) {
     const { name = key, generation = 0, chunkIndex = 0 } = parseChunkKey(key) ?? {};
     const version = versions.get(`${name}@${generation}`) ?? { name, keys: [] };
     version.keys[chunkIndex] = key;
     versions.set(`${name}@${generation}`, version);
   }
 
-  const documents: RecoveredDocument[] = [];
-  for (const { name, keys } of versions.values()) {
-    const values: RecoveredDocument["values"] = {};
-    for (const key of keys.filter(Boolean)) {
+  return [...versions.values()].map(({ name, keys }) => {
+    const values = Object.fromEntries(
+      keys.filter(Boolean).map((key) => [key, storedValues.get(key) ?? null]),
+    );
+    return { name, values, records: parseRecords(Object.values(values).join("")) };
+  });
+}
+
+async function readAllValues(storage: KeyValueStorage): Promise<Map<string, string | null>> {
+  const values = new Map<string, string | null>();
+  let unreadKeys = await storage.getAllKeys();
+  while (unreadKeys.length > 0) {
+    for (const key of unreadKeys) {
       // One key at a time, because one unreadable value fails a whole `multiGet`.
       const entries = await storage.multiGet([key]).catch(() => []);
-      values[key] = entries[0]?.[1] ?? null;
+      values.set(key, entries[0]?.[1] ?? null);
     }
-    documents.push({ name, values, records: parseRecords(Object.values(values).join("")) });
+    // A write during these reads moves its partitions to new keys.
+    unreadKeys = (await storage.getAllKeys()).filter((key) => !values.has(key));
   }
-  return documents;
+  return values;
 }
 
 function parseRecords(text: string): unknown[] | null {
