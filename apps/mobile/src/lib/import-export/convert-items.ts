@@ -54,22 +54,22 @@ function convertItem(item: ImportedItem, id: string, sortIndex: number, now: Dat
     },
     now,
   );
-  const plannedTask = applyPlan(task, item, now);
-  if (!item.isCompleted || !isOpen(plannedTask)) return plannedTask;
+  const scheduledTask = applySchedule(task, item, now);
+  if (!item.isCompleted || !isOpen(scheduledTask)) return scheduledTask;
   return {
-    ...plannedTask,
+    ...scheduledTask,
     state: "archived",
-    previousState: plannedTask.state,
+    previousState: scheduledTask.state,
     completedAt: (item.completedAt ?? item.createdAt ?? now).toISOString(),
   };
 }
 
-function applyPlan(task: Task, item: ImportedItem, now: Date): Task {
+function applySchedule(task: Task, item: ImportedItem, now: Date): Task {
   const today = toLocalDate(now);
-  let planned = item.due ? setDueAt(task, item.due.dueAt, item.due.hasTime) : task;
-  if (item.repeat) planned = setRepeatPattern(planned, item.repeat, today);
-  if (item.isSomeday && !item.due) planned = deferTask(planned, "someday", today);
-  return { ...planned, reminderOn: planned.dueAt !== null && (item.reminderOn ?? false) };
+  let scheduled = item.due ? setDueAt(task, item.due.dueAt, item.due.hasTime) : task;
+  if (item.repeat) scheduled = setRepeatPattern(scheduled, item.repeat, today);
+  if (item.isSomeday && !item.due) scheduled = deferTask(scheduled, "someday", today);
+  return { ...scheduled, reminderOn: scheduled.dueAt !== null && (item.reminderOn ?? false) };
 }
 
 function listDescendants(item: ImportedItem): ImportedItem[] {

@@ -2,15 +2,11 @@ import ICAL from "ical.js";
 
 import { getDatePart, joinDateTime, toLocalDateTime } from "../../dates/local-date";
 import { ImportError } from "../import-error";
-import {
-  createLabelledNote,
-  nestLinkedItems,
-  type ImportedDue,
-  type ImportedItem,
-} from "../imported-item";
+import { createLabelledNote, type ImportedDue, type ImportedItem } from "../imported-item";
 import { assertItemCount } from "../limits";
+import { nestLinkedItems } from "./linked-items";
 import { readRecurrenceRule } from "./recurrence-rule";
-import { parseZonedDateTime } from "./timestamps";
+import { parseZonedDateTime } from "./time-zones";
 
 /** Reads the VTODO components of one or more calendars. */
 export function parseICalendar(text: string): ImportedItem[] {

@@ -26,7 +26,7 @@ test.each(["=1+1", "'=1+1", "'quoted'"])("the title %s imports unchanged", async
 
 test("an exported task imports with its id, schedule and subtasks", async () => {
   const seed = {
-    id: "a",
+    id: "a95657cd-538f-4e1e-b654-500e84d20032",
     note: "One\nTwo",
     dueAt: "2027-01-11T09:30",
     hasTime: true,
@@ -39,6 +39,18 @@ test("an exported task imports with its id, schedule and subtasks", async () => 
   };
   const { tasks } = await readTestFile("tasks.csv", serializeCsv([buildTask(seed)], new Map()));
   expect(tasks).toMatchObject([seed]);
+});
+
+test("the same row number under Id in two files gives two tasks", async () => {
+  const header = "Title,Status,Due date,Due time,Id";
+  const first = await readTestFile("home.csv", `${header}\nTea,,,,1`);
+  const second = await readTestFile("work.csv", `${header}\nReport,,,,1`);
+  expect(second.tasks[0]!.id).not.toBe(first.tasks[0]!.id);
+});
+
+test("a time without a date goes into the note", async () => {
+  const { tasks } = await readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,,,16:00");
+  expect(tasks).toMatchObject([{ dueAt: null, note: "Due time: 16:00" }]);
 });
 
 test("a date that a spreadsheet made ambiguous is refused with its row", async () => {

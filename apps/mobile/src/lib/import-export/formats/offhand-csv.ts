@@ -1,8 +1,14 @@
 import Papa from "papaparse";
+import { validate as isUuid } from "uuid";
 
 import { getDatePart, getTimePart, joinDateTime } from "../../dates/local-date";
 import { taskSchema, type Person, type Task, type TaskState } from "../../tasks/model";
-import { createLabelledNote, type ImportedDue, type ImportedItem } from "../imported-item";
+import {
+  createChecklistItem,
+  createLabelledNote,
+  type ImportedDue,
+  type ImportedItem,
+} from "../imported-item";
 import type { CsvFormat, CsvRow } from "./csv-table";
 import { formatRecurrenceRule, readRecurrenceRule } from "./recurrence-rule";
 import { parseTimestamp } from "./timestamps";
@@ -62,15 +68,17 @@ function parseRow(row: CsvRow, now: Date): ImportedItem {
   const state = row.parseCell("Status", parseState, "collected");
   const due = parseDue(row, now);
   const { repeat, repeatNote } = readRecurrenceRule(row.getCell("Repeat"), due);
+  const timeNote = due ? "" : createLabelledNote("Due time", row.getCell("Due time"));
   const delegateNote = createLabelledNote("Delegated to", getText(row, "Delegated to"));
   return {
-    id,
-    identity: id || title,
+    // Other files can have the same row number, and iCloud refuses some text as a record name.
+    id: isUuid(id) ? id : undefined,
+    identity: isUuid(id) ? id : id + title,
     title,
-    notes: [getText(row, "Note"), repeatNote, delegateNote],
+    notes: [getText(row, "Note"), timeNote, repeatNote, delegateNote],
     due,
     repeat,
-    hasScheduleInNote: repeatNote !== "",
+    hasScheduleInNote: timeNote !== "" || repeatNote !== "",
     reminderOn: /^(yes|y|true|1)$/i.test(row.getCell("Reminder")),
     isSomeday: state === "someday",
     isCompleted: state === "done" || state === "archived",
@@ -97,6 +105,5 @@ function parseDue(row: CsvRow, now: Date): ImportedDue | undefined {
 
 function parseSubtask(line: string): ImportedItem {
   const [, checkMark, title = ""] = SUBTASK_PATTERN.exec(line) ?? [];
-  const isCompleted = checkMark?.toLowerCase() === "x";
-  return { identity: title, title, isCompleted, notes: [], children: [] };
+  return createChecklistItem(title, checkMark?.toLowerCase() === "x");
 }

@@ -1,13 +1,15 @@
 import { getDatePart, HOUR_MS, joinDateTime, toLocalDateTime } from "../../dates/local-date";
 import {
+  createChecklistItem,
   createLabelledNote,
-  nestLinkedItems,
   type ImportedDue,
   type ImportedItem,
 } from "../imported-item";
 import type { CsvFormat, CsvRow } from "./csv-table";
+import { nestLinkedItems } from "./linked-items";
 import { readRecurrenceRule } from "./recurrence-rule";
-import { parseTimestamp, toZonedDateTime } from "./timestamps";
+import { toZonedDateTime } from "./time-zones";
+import { parseTimestamp } from "./timestamps";
 
 const OPEN_ITEM_MARK = "▫";
 const DONE_ITEM_MARK = "▪";
@@ -84,7 +86,5 @@ function isChecklistLine(line: string): boolean {
 }
 
 function parseChecklistLine(line: string): ImportedItem {
-  const title = line.slice(1);
-  const isCompleted = line.startsWith(DONE_ITEM_MARK);
-  return { identity: title, title, isCompleted, notes: [], children: [] };
+  return createChecklistItem(line.slice(1), line.startsWith(DONE_ITEM_MARK));
 }

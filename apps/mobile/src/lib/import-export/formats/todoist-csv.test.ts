@@ -44,10 +44,10 @@ test.each([
   expect(await readRows(`task,Mow,,1,"${dateText}"`)).toMatchObject([expected]);
 });
 
-test.each(["when it is dry", "every 3rd friday", "01/02/2027"])(
+test.each(["when it is dry", "every 3rd friday", "01/02/2027", "Fri,1/2/2027"])(
   "the date %j goes into the note",
   async (dateText) => {
-    expect(await readRows(`task,Mow,,1,${dateText}`)).toMatchObject([
+    expect(await readRows(`task,Mow,,1,"${dateText}"`)).toMatchObject([
       { state: "collected", note: `Date: ${dateText}` },
     ]);
   },

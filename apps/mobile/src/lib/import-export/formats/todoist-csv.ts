@@ -41,15 +41,15 @@ function parseTaskRow(row: CsvRow, now: Date): ImportedItem {
   const title = row.getCell("CONTENT");
   const description = row.getCell("DESCRIPTION");
   const dateText = row.getCell("DATE");
-  const plan = dateText ? parseTodoistDate(dateText, now) : null;
-  const dateNote = plan ? "" : createLabelledNote("Date", dateText);
+  const schedule = dateText ? parseTodoistDate(dateText, now) : null;
+  const dateNote = schedule ? "" : createLabelledNote("Date", dateText);
   return {
     identity: JSON.stringify([title, dateText]),
     title,
     notes: [description, dateNote, createLabelledNote("Deadline", row.getCell("DEADLINE"))],
-    ...plan,
+    ...schedule,
     hasScheduleInNote: dateNote !== "",
-    reminderOn: plan?.due.hasTime,
+    reminderOn: schedule?.due.hasTime,
     children: [],
   };
 }

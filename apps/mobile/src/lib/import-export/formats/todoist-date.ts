@@ -4,7 +4,7 @@ import { FREQUENCY_UNITS, getFirstOccurrence } from "../../tasks/recurrence";
 import type { ImportedDue } from "../imported-item";
 import { parseWrittenDate, parseWrittenTime } from "./written-dates";
 
-type TodoistPlan = { due: ImportedDue; repeat?: RepeatPattern };
+type TodoistSchedule = { due: ImportedDue; repeat?: RepeatPattern };
 
 const WEEKDAY_NAMES = [
   "sunday",
@@ -18,7 +18,7 @@ const WEEKDAY_NAMES = [
 const WORKDAYS = [1, 2, 3, 4, 5];
 
 /** Reads Todoist's free-text DATE. Returns `null` unless all of `text` is understood. */
-export function parseTodoistDate(text: string, now: Date): TodoistPlan | null {
+export function parseTodoistDate(text: string, now: Date): TodoistSchedule | null {
   const [cadenceText = "", timeText] = text.toLowerCase().split(/ (?:at|@) (.*)/);
   const cadence = parseCadence(cadenceText);
   if (!cadence) {

@@ -13,7 +13,7 @@ import type { ImportedDue } from "../imported-item";
 const MAX_DATE_TEXT_LENGTH = 100;
 
 // 01/02/2027 is January or February, depending on who wrote it.
-const AMBIGUOUS_DATE_PATTERN = /(^|\s)(0?[1-9]|1[0-2])[./-](0?[1-9]|1[0-2])(?!\d)/;
+const AMBIGUOUS_DATE_PATTERN = /(^|[\s,])(0?[1-9]|1[0-2])[./-](0?[1-9]|1[0-2])(?!\d)/;
 
 /** Reads a date as people and spreadsheets write it; `null` if it is ambiguous or has other words. */
 export function parseWrittenDate(text: string, now: Date): ImportedDue | null {
