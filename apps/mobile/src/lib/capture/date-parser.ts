@@ -10,8 +10,9 @@ const afternoonRefiner: Refiner = {
     for (const { start } of results) {
       const hour = start.get("hour") ?? 0;
       const isAmbiguous = start.isCertain("hour") && !start.isCertain("meridiem");
-      if (isAmbiguous && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR)
+      if (isAmbiguous && hour >= 1 && hour <= LAST_IMPLIED_AFTERNOON_HOUR) {
         start.assign("hour", hour + 12);
+      }
     }
     return results;
   },

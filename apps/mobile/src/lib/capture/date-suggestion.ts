@@ -1,14 +1,8 @@
 import type { ParsedResult } from "chrono-node/en";
 
-import {
-  getDatePart,
-  joinDateTime,
-  type LocalDateTime,
-  type LocalTime,
-  toLocalDate,
-  toLocalDateTime,
-} from "../dates/local-date";
+import { joinDateTime, type LocalTime, toLocalDate, toLocalDateTime } from "../dates/local-date";
 import { exceedsLength, MAX_TITLE_LENGTH } from "../tasks/limits";
+import { isPastDue } from "../tasks/queries";
 import type { Schedule } from "../tasks/scheduling";
 import { getDateParser } from "./date-parser";
 
@@ -43,7 +37,7 @@ export function findDateSuggestion(text: string, now: Date): DateSuggestion | nu
     .parse(text, now, { forwardDate: true })
     .filter((match) => isDatePhrase(match, text))
     .map((match) => ({ title: removeMatch(match, text), schedule: getSchedule(match) }))
-    .filter(({ title, schedule }) => title !== "" && !isPast(schedule, toLocalDateTime(now)));
+    .filter(({ title, schedule }) => title !== "" && !isPastDue(schedule, toLocalDateTime(now)));
   return suggestions.at(-1) ?? null;
 }
 
@@ -76,13 +70,10 @@ function removeMatch(match: ParsedResult, text: string): string {
 
 function getSchedule(match: ParsedResult): Schedule {
   const instant = match.start.date();
-  if (match.start.isCertain("hour"))
+  if (match.start.isCertain("hour")) {
     return { dueAt: toLocalDateTime(instant), hasTime: true, reminderOn: true };
+  }
   const time = DAY_PART_TIMES.find(([pattern]) => pattern.test(match.text))?.[1];
   const hasTime = time !== undefined;
   return { dueAt: joinDateTime(toLocalDate(instant), time), hasTime, reminderOn: hasTime };
-}
-
-function isPast({ dueAt, hasTime }: Schedule, now: LocalDateTime): boolean {
-  return hasTime ? dueAt <= now : getDatePart(dueAt) < getDatePart(now);
 }

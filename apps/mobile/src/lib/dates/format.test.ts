@@ -39,9 +39,11 @@ test("a calendar day within the week keeps its date", () => {
   expect(formatCalendarDay("2027-01-12", "2027-01-08")).toBe("Tue, Jan 12");
 });
 
-test("a day heading has a year only outside the current one", () => {
-  expect(formatDayHeading("2027-01-06", "2027-01-08")).toBe("Wednesday, January 6");
-  expect(formatDayHeading("2026-12-30", "2027-01-08")).toBe("Wednesday, December 30, 2026");
+test.each([
+  ["2027-01-06", "Wednesday, January 6"],
+  ["2026-12-30", "Wednesday, December 30, 2026"],
+])("on 2027-01-08, the heading of %s is %s", (date, expected) => {
+  expect(formatDayHeading(date, "2027-01-08")).toBe(expected);
 });
 
 test("a timed due date ends with its time", () => {

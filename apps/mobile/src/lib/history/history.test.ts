@@ -37,9 +37,13 @@ test("archived tasks are grouped by local day, newest first", async () => {
   expect(listItems(history)).toEqual(["2027-01-07: 1", "C", "2027-01-06: 2", "B", "A"]);
 });
 
-test("a done task appears only after it is cleared", async () => {
-  const { history, taskActions } = await startHistory([{ title: "A", state: "done" }]);
+test("a done task that is not cleared is absent", async () => {
+  const { history } = await startHistory([{ state: "done" }]);
   expect(listItems(history)).toEqual([]);
+});
+
+test("a cleared task appears", async () => {
+  const { history, taskActions } = await startHistory([{ title: "A", state: "done" }]);
   taskActions.archiveDoneTasks();
   expect(listItems(history)).toEqual(["2027-01-08: 1", "A"]);
 });
@@ -72,11 +76,17 @@ test("a time zone change regroups the days", async () => {
   expect(listItems(history)).toEqual(["2027-01-07: 2", "C", "B", "2027-01-06: 1", "A"]);
 });
 
-test("a failed load can be retried", async () => {
+test("an unreadable archive is reported", async () => {
   const { history, storage } = await openHistory(ARCHIVED_SEEDS);
   storage.remainingReadCount = 0;
   await history.loadEntries();
   expect(history.store.getState().status).toBe("failed");
+});
+
+test("a failed load can be retried", async () => {
+  const { history, storage } = await openHistory(ARCHIVED_SEEDS);
+  storage.remainingReadCount = 0;
+  await history.loadEntries();
   storage.remainingReadCount = Infinity;
   await history.loadEntries();
   expect(history.store.getState().entries).toHaveLength(3);

@@ -34,7 +34,7 @@ export function delegateTask(task: Task, personId: string, newShare?: NewShare):
   };
 }
 
-/** Records that the share was not created. Without `remoteShareId` the reminder rings here again. */
+/** Records that the share was not created. Without `remoteShareId` the reminder fires on this device. */
 export function markUnsent(
   task: SharedTask,
   status: "unmatched" | "failed",

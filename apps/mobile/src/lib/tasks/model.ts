@@ -60,7 +60,7 @@ export const taskRecordSchema = z.object({
   share: shareStateSchema.nullable(),
 });
 
-// Compiled, because every stored task is parsed at launch.
+// Compiled, because launch parses every active task.
 export const taskSchema = z.compile(
   taskRecordSchema.extend({
     /** Sorted by `order`. */

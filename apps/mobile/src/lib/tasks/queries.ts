@@ -13,10 +13,16 @@ export function hasActiveDueDate(task: Task): task is DatedTask {
   return task.dueAt !== null && isOpen(task);
 }
 
-/** A timed task is overdue from its minute on, a date-only task from the next day. */
+/** A timed `dueAt` is past from its minute on, a date-only one from the next day. */
+export function isPastDue(
+  { dueAt, hasTime }: Pick<DatedTask, "dueAt" | "hasTime">,
+  now: LocalDateTime,
+): boolean {
+  return hasTime ? dueAt <= now : getDatePart(dueAt) < getDatePart(now);
+}
+
 export function isOverdue(task: Task, now: LocalDateTime): boolean {
-  if (!hasActiveDueDate(task)) return false;
-  return task.hasTime ? task.dueAt <= now : getDatePart(task.dueAt) < getDatePart(now);
+  return hasActiveDueDate(task) && isPastDue(task, now);
 }
 
 /** Whether `task` is open and due on `date` or earlier. */

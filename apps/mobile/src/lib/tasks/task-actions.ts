@@ -145,7 +145,7 @@ export function createTaskActions(tasks: TaskStore): TaskActions {
       });
     },
     archiveDoneTasks() {
-      const doneTasks = tasks.store.getState().orderedTasks.filter((task) => task.state === "done");
+      const doneTasks = listTasksInState(tasks.store.getState().orderedTasks, "done");
       return tasks.commitEdit({ tasks: doneTasks.map(archiveTask) });
     },
   };
