@@ -1,5 +1,5 @@
 import { emitAppState } from "../../../../test/app-state";
-import { ALEX, JONAS, MAYA, VALID_CODE } from "../../../../test/fake-sharing-server";
+import { ALEX, createFakeSharingServer, JONAS, MAYA, VALID_CODE } from "../../../../test/fake-sharing-server";
 import {
   countQueueEntries,
   delegateNewTask,
@@ -181,6 +181,19 @@ test("signing in again fetches the Inbox", async () => {
   await deliverUpdates();
 
   expect(listInboxTitles(recipient)).toEqual(["Book the venue"]);
+});
+
+test("signing in after the server's database was restored fetches the newer shares", async () => {
+  const { server, sender, recipient } = await setUpAcceptedShare();
+  Object.assign(server, createFakeSharingServer());
+  await deliverUpdates(sender, recipient);
+  await sender.sharing.account.signIn(ALEX.email, VALID_CODE);
+  delegateNewTask(sender, MAYA, { title: "Buy stamps" });
+
+  await recipient.sharing.account.signIn(MAYA.email, VALID_CODE);
+  await deliverUpdates(recipient);
+
+  expect(listInboxTitles(recipient)).toEqual(["Buy stamps"]);
 });
 
 test("a fetch that is answered after sign-out is ignored", async () => {

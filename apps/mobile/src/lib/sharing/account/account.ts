@@ -70,6 +70,8 @@ export function createAccount(context: SharingContext): Account {
     async signIn(identifier, code) {
       const sessionToken = await getAnonymousApi().verifySignInCode(identifier, code);
       if (sessionToken.user.id !== session.getAccountId()) clearAccountData();
+      // A session also ends when the server's database is restored, which invalidates the cursor.
+      feed.setState({ cursor: null });
       await session.saveSession(sessionToken);
       return sessionToken.user;
     },
