@@ -25,6 +25,16 @@ const config: ExpoConfig = {
     icon: { light: "./assets/icons/icon.png", dark: "./assets/icons/icon-dark.png" },
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The App Store requires a reason for each use of UserDefaults: CA92.1 for the notification
+    // action queue, 1C8F.1 for the App Group. targets/widget has its own manifest.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+          NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
+        },
+      ],
+    },
     // iPhones stay in portrait. iPads have their own key, which allows every orientation.
     infoPlist: { UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"] },
   },

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { listAndroidPermissions } from "./android-permissions";
-import { readEntitlements, readInfoPlist } from "./prebuild-output";
+import { readEntitlements, readInfoPlist, readPlist } from "./prebuild-output";
 
 test("Android declares exactly the permissions that the app uses", async () => {
   assert.deepEqual(await listAndroidPermissions(), [
@@ -40,3 +40,17 @@ test("iOS declares exactly the entitlements that the app uses", () => {
     "com.apple.security.application-groups",
   ]);
 });
+
+for (const [directory, expectedReasons] of Object.entries({
+  "ios/Offhand": ["CA92.1", "1C8F.1"],
+  "targets/widget": ["1C8F.1"],
+})) {
+  test(`the privacy manifest in ${directory} gives its reasons for using UserDefaults`, () => {
+    assert.deepEqual(readPlist(`${directory}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes, [
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+        NSPrivacyAccessedAPITypeReasons: expectedReasons,
+      },
+    ]);
+  });
+}
