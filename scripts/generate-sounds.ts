@@ -1,8 +1,10 @@
-/** Synthesizes the reminder sounds. Run `npx tsx scripts/generate-sounds.ts`; the output is deterministic. */
+/** Synthesizes the reminder sounds. The output is deterministic. */
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 
-const OUTPUT_DIRECTORY = path.join(__dirname, "../apps/mobile/assets/sounds");
+import { MOBILE_DIRECTORY } from "./workspace";
+
+const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, "assets/sounds");
 const SAMPLE_RATE_HZ = 22_050;
 const BYTES_PER_SAMPLE = 2;
 const WAV_HEADER_BYTES = 44;

@@ -1,10 +1,9 @@
-import { execSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { type AndroidManifest, XML } from "expo/config-plugins";
 
-import { MOBILE_DIRECTORY } from "../workspace";
+import { runAutolinking } from "./autolinking";
 import { readAndroidManifest } from "./prebuild-output";
 
 type GradleProject = { sourceDir: string };
@@ -13,17 +12,9 @@ type ReactNativeModules = {
   dependencies: Record<string, { platforms: { android: GradleProject | null } }>;
 };
 
-function runAutolinking<Output>(command: string): Output {
-  const output = execSync(`npx expo-modules-autolinking ${command} --platform android --json`, {
-    cwd: MOBILE_DIRECTORY,
-    encoding: "utf8",
-  });
-  return JSON.parse(output);
-}
-
 function listLibraryManifestPaths(): string[] {
-  const { modules } = runAutolinking<ExpoModules>("resolve");
-  const { dependencies } = runAutolinking<ReactNativeModules>("react-native-config");
+  const { modules } = runAutolinking<ExpoModules>("resolve", "android");
+  const { dependencies } = runAutolinking<ReactNativeModules>("react-native-config", "android");
   return [
     ...modules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),

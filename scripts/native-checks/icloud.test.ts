@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
-import { execSync } from "node:child_process";
 import { test } from "node:test";
 
 import appConfig from "../../apps/mobile/app.config";
-import { MOBILE_DIRECTORY } from "../workspace";
+import { runAutolinking } from "./autolinking";
+import { listCaptures } from "./list-captures";
 import { readEntitlements, readProjectFile } from "./prebuild-output";
 
 const SWIFT_DIRECTORY = "modules/offhand-cloudkit/ios";
@@ -21,10 +21,6 @@ const EXPECTED_FAILURE_CODES = {
   zoneNotFound: "zone-not-found",
 };
 
-function listCaptures(text: string, pattern: RegExp): (string | undefined)[] {
-  return [...text.matchAll(pattern)].map((match) => match[1]);
-}
-
 test("iOS is entitled to use CloudKit", () => {
   assert.deepEqual(readEntitlements()["com.apple.developer.icloud-services"], ["CloudKit"]);
 });
@@ -36,10 +32,7 @@ test("the only iCloud container is named after the bundle identifier", () => {
 });
 
 test("the CloudKit module is autolinked on iOS", () => {
-  const output = execSync("npx expo-modules-autolinking resolve --platform apple --json", {
-    cwd: MOBILE_DIRECTORY,
-    encoding: "utf8",
-  });
+  const output = JSON.stringify(runAutolinking("resolve", "apple"));
 
   assert.match(output, /"podName":"OffhandCloudKit"/);
   assert.match(output, /"OffhandCloudKitModule"/);

@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { existsSync, readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { REMINDER_SOUNDS } from "../../apps/mobile/src/lib/reminders/sounds";
+import { getSoundFileName, REMINDER_SOUNDS } from "@/lib/reminders/sounds";
+
+import { listCaptures } from "./list-captures";
 import {
   getProjectPath,
   readAndroidApplication,
@@ -11,14 +13,10 @@ import {
 } from "./prebuild-output";
 
 const MODULE_DIRECTORY = "modules/offhand-reminders";
-const SOUND_FILE_NAMES = REMINDER_SOUNDS.map(({ id }) => `${id}.wav`);
-
-function listMatches(text: string, pattern: RegExp): (string | undefined)[] {
-  return [...text.matchAll(pattern)].map((match) => match[1]);
-}
+const SOUND_FILE_NAMES = REMINDER_SOUNDS.map(({ id }) => getSoundFileName(id));
 
 function listNativeFunctions(relativePath: string): (string | undefined)[] {
-  return listMatches(
+  return listCaptures(
     readProjectFile(`${MODULE_DIRECTORY}/${relativePath}`),
     /AsyncFunction.*\("(\w+)"\)/g,
   );
@@ -78,7 +76,7 @@ test("the replacement receiver handles every intent that the removed one declare
     `${MODULE_DIRECTORY}/android/src/main/AndroidManifest.xml`,
   );
   const listReceiverActions = (manifest: string) =>
-    listMatches(manifest.slice(manifest.indexOf("<receiver")), /<action android:name="(.+?)"/g);
+    listCaptures(manifest.slice(manifest.indexOf("<receiver")), /<action android:name="(.+?)"/g);
 
   assert.deepEqual(listReceiverActions(moduleManifest), listReceiverActions(expoManifest));
 });
@@ -93,6 +91,6 @@ test("the Swift module implements the action queue", () => {
 test("the Kotlin module implements every method that TypeScript declares", () => {
   assert.deepEqual(
     listNativeFunctions("android/src/main/java/app/offhand/reminders/OffhandRemindersModule.kt"),
-    listMatches(readProjectFile(`${MODULE_DIRECTORY}/index.ts`), /(\w+)\(.*\): Promise/g),
+    listCaptures(readProjectFile(`${MODULE_DIRECTORY}/index.ts`), /(\w+)\(.*\): Promise/g),
   );
 });

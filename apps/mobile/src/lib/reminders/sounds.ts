@@ -19,3 +19,7 @@ export function findSound(soundId: string | null): ReminderSound | undefined {
 export function getDefaultSound(settings: { soundId: string }): ReminderSound {
   return findSound(settings.soundId) ?? REMINDER_SOUNDS[0];
 }
+
+export function getSoundFileName(soundId: SoundId): string {
+  return `${soundId}.wav`;
+}
