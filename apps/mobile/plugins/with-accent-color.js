@@ -14,21 +14,21 @@ const COLOR_NAME = "colorAccent";
  * @type {import("expo/config-plugins").ConfigPlugin<{ light: string, dark: string }>}
  */
 module.exports = function withAccentColor(config, { light, dark }) {
-  config = withAndroidColors(config, (mod) => {
-    AndroidConfig.Colors.assignColorValue(mod.modResults, { name: COLOR_NAME, value: light });
-    return mod;
+  config = withAndroidColors(config, (modConfig) => {
+    AndroidConfig.Colors.assignColorValue(modConfig.modResults, { name: COLOR_NAME, value: light });
+    return modConfig;
   });
-  config = withAndroidColorsNight(config, (mod) => {
-    AndroidConfig.Colors.assignColorValue(mod.modResults, { name: COLOR_NAME, value: dark });
-    return mod;
+  config = withAndroidColorsNight(config, (modConfig) => {
+    AndroidConfig.Colors.assignColorValue(modConfig.modResults, { name: COLOR_NAME, value: dark });
+    return modConfig;
   });
-  return withAndroidStyles(config, (mod) => {
-    AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+  return withAndroidStyles(config, (modConfig) => {
+    AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
       add: true,
       parent: AndroidConfig.Styles.getAppThemeGroup(),
       name: COLOR_NAME,
       value: `@color/${COLOR_NAME}`,
     });
-    return mod;
+    return modConfig;
   });
 };

@@ -15,31 +15,31 @@ const DATABASE_SIZE_MB = 256;
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */
 function withDatabaseSize(config) {
-  return withGradleProperties(config, (mod) => {
+  return withGradleProperties(config, (modConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      mod.modResults,
+      modConfig.modResults,
       "AsyncStorage_db_size_in_MB",
       String(DATABASE_SIZE_MB),
     );
-    return mod;
+    return modConfig;
   });
 }
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */
 function withIosBackup(config) {
-  return withInfoPlist(config, (mod) => {
-    mod.modResults.RCTAsyncStorageExcludeFromBackup = false;
-    return mod;
+  return withInfoPlist(config, (modConfig) => {
+    modConfig.modResults.RCTAsyncStorageExcludeFromBackup = false;
+    return modConfig;
   });
 }
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */
 function withAndroidBackupAttributes(config) {
-  return withAndroidManifest(config, (mod) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$["android:fullBackupContent"] = "@xml/backup_rules";
     application.$["android:dataExtractionRules"] = "@xml/data_extraction_rules";
-    return mod;
+    return modConfig;
   });
 }
 
@@ -47,10 +47,13 @@ function withAndroidBackupAttributes(config) {
 function withAndroidBackupRules(config) {
   return withDangerousMod(config, [
     "android",
-    async (mod) => {
-      const xmlDirectory = path.join(mod.modRequest.platformProjectRoot, "app/src/main/res/xml");
+    async (modConfig) => {
+      const xmlDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        "app/src/main/res/xml",
+      );
       await fs.cp(path.join(__dirname, "backup-rules"), xmlDirectory, { recursive: true });
-      return mod;
+      return modConfig;
     },
   ]);
 }

@@ -128,8 +128,9 @@ export function listRequestBodies(server: FakeSharingServer, route: string): unk
 
 export function getOnlyShare(server: FakeSharingServer): Share {
   const [share, ...otherShares] = server.shares.values();
-  if (!share || otherShares.length > 0)
+  if (!share || otherShares.length > 0) {
     throw new Error(`Expected 1 share, found ${server.shares.size}.`);
+  }
   return share;
 }
 

@@ -12,11 +12,8 @@ import type { DevicePushToken } from "@/lib/reminders/notification-service";
 import { raceWithTimeout } from "@/lib/timeout";
 
 import { OffhandReminders } from "../../modules/offhand-reminders";
-import {
-  getChannelId,
-  registerCategoriesAndChannels,
-  toNativeContent,
-} from "./notification-content";
+import { toNativeContent } from "./notification-content";
+import { getChannelId, registerCategoriesAndChannels } from "./notification-registration";
 
 // iOS keeps 64 requests.
 const IOS_CAPACITY = 60;

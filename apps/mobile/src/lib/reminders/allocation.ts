@@ -26,18 +26,29 @@ export function allocateCapacity<Value extends Candidate>(
   capacity: number,
   nowMs: number,
 ): Allocation<Value> {
-  const byTime = [...candidates].sort((first, second) => first.fireAtMs - second.fireAtMs);
-  const nearest = byTime.filter(({ reminderId }) => reminderId === byTime[0]?.reminderId);
-  const soon = byTime.filter(({ firstFireAtMs }) => firstFireAtMs <= nowMs + PRIORITY_WINDOW_MS);
-  const soonRepeats = interleaveReminders(soon.filter((candidate) => !isFirstFiring(candidate)));
-  const ranked = [
-    ...new Set([...nearest, ...soon.filter(isFirstFiring), ...soonRepeats, ...byTime]),
+  const timeOrder = [...candidates].sort((first, second) => first.fireAtMs - second.fireAtMs);
+  const nearestFirings = timeOrder.filter(
+    ({ reminderId }) => reminderId === timeOrder[0]?.reminderId,
+  );
+  const priorityFirings = timeOrder.filter(
+    ({ firstFireAtMs }) => firstFireAtMs <= nowMs + PRIORITY_WINDOW_MS,
+  );
+  const priorityRepeats = interleaveReminders(
+    priorityFirings.filter((candidate) => !isFirstFiring(candidate)),
+  );
+  const priorityOrder = [
+    ...new Set([
+      ...nearestFirings,
+      ...priorityFirings.filter(isFirstFiring),
+      ...priorityRepeats,
+      ...timeOrder,
+    ]),
   ];
 
-  const selectedCount = ranked.slice(capacity).some(isFirstFiring) ? capacity - 1 : capacity;
+  const selectedCount = priorityOrder.slice(capacity).some(isFirstFiring) ? capacity - 1 : capacity;
   return {
-    selected: ranked.slice(0, selectedCount),
-    firstOmitted: ranked.slice(selectedCount).find(isFirstFiring),
+    selected: priorityOrder.slice(0, selectedCount),
+    firstOmitted: priorityOrder.slice(selectedCount).find(isFirstFiring),
   };
 }
 

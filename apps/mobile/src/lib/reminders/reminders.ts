@@ -98,8 +98,9 @@ export async function openReminders(
 
   function handleCommit({ changes }: Commit): void {
     // A dated task without a reminder still counts toward the badge.
-    if (changes.some(({ before, after }) => before?.dueAt || after?.dueAt))
+    if (changes.some(({ before, after }) => before?.dueAt || after?.dueAt)) {
       scheduleReconciliation();
+    }
     if (changes.some(({ before, after }) => hasReminder(after) && !hasReminder(before))) {
       void requestPermission();
     }

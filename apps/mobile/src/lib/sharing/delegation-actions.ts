@@ -63,8 +63,9 @@ export function createDelegationActions(context: SharingContext): DelegationActi
     },
     async shareTaskAsText(taskId) {
       const task = tasks.getTask(taskId);
-      if (task)
+      if (task) {
         await context.adapters.shareText(formatTaskAsText(task, context.clock.getState().today));
+      }
     },
   };
 }

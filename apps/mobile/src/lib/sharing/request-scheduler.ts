@@ -23,15 +23,15 @@ export function createRequestScheduler(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   scope.signal.addEventListener("abort", resetBackoff);
 
-  /** Calls that arrive while `operation` waits for its turn share that one run. */
+  /** Calls that arrive while `operation` is queued share that one run. */
   function coalesceCalls(operation: () => Promise<void>): () => Promise<void> {
-    let waitingRun: Promise<void> | null = null;
+    let queuedRun: Promise<void> | null = null;
     return () => {
-      waitingRun ??= enqueue(async () => {
-        waitingRun = null;
+      queuedRun ??= enqueue(async () => {
+        queuedRun = null;
         if (!scope.signal.aborted) await operation();
       });
-      return waitingRun;
+      return queuedRun;
     };
   }
 

@@ -26,7 +26,7 @@ test("completing an occurrence again after a relaunch replaces its done copy", a
   }
 });
 
-test("launch stops loading the archive once the task has caught up with its copies", async () => {
+test("launch stops loading the archive once completionCount reaches the number of done copies", async () => {
   const { phone } = await openPairAfterRevertedCompletion();
 
   phone.taskActions.completeTask("task");

@@ -55,7 +55,7 @@ export function mergeRecords(input: MergeInput): MergeResult {
 
   for (const record of localRecords.values()) {
     if (!purgedIds.has(record.id)) continue;
-    if (survivesPurge(record, input)) uploads.push(record);
+    if (isKeptAfterPurge(record, input)) uploads.push(record);
     else changes.set(record.id, null);
   }
   return { changes, supersededIds, uploads };
@@ -77,7 +77,7 @@ function restoreChildren(localRecords: RecordMap, changes: MergeResult["changes"
  * A purge has no timestamp to compete with, so a record with a pending edit is kept, and a kept
  * task keeps its children. The app never deletes a person.
  */
-function survivesPurge(record: SyncRecord, { outbox, purgedIds }: MergeInput): boolean {
+function isKeptAfterPurge(record: SyncRecord, { outbox, purgedIds }: MergeInput): boolean {
   if (record.type === "person" || outbox.has(record.id)) return true;
   return (
     isChildRecord(record) &&

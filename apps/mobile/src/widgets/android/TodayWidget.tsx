@@ -51,8 +51,9 @@ function TodayWidget({ entry, layout, colors }: TodayWidgetProps): ReactElement 
 }
 
 function WidgetContent({ entry, ...viewProps }: TodayWidgetProps): ReactElement {
-  if (!entry)
+  if (!entry) {
     return <MessageView message={UNAVAILABLE_MESSAGE} collectedCount={0} {...viewProps} />;
+  }
   if (entry.dueCount === 0) {
     return (
       <MessageView

@@ -1,5 +1,11 @@
 import { emitAppState } from "../../../../test/app-state";
-import { ALEX, createFakeSharingServer, JONAS, MAYA, VALID_CODE } from "../../../../test/fake-sharing-server";
+import {
+  ALEX,
+  createFakeSharingServer,
+  JONAS,
+  MAYA,
+  VALID_CODE,
+} from "../../../../test/fake-sharing-server";
 import {
   countQueueEntries,
   delegateNewTask,

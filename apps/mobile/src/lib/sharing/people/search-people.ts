@@ -1,13 +1,14 @@
 import { normalizeSearchText, parseSearchTerms } from "../../search-text";
 import { compareStrings } from "../../tasks/ordering";
 import type { Contact } from "../sharing-adapters";
+import { isEmail } from "./identifiers";
 
 const PHONE_QUERY_PATTERN = /^[\d\s()+.-]+$/;
 
 export type SearchableContact = Contact & { searchText: string };
 
 export function buildSearchText(name: string, identifiers: readonly string[]): string {
-  const keys = identifiers.map((text) => (text.includes("@") ? text : text.replace(/\D/g, "")));
+  const keys = identifiers.map((text) => (isEmail(text) ? text : text.replace(/\D/g, "")));
   return normalizeSearchText([name, ...keys].join(" ").trim());
 }
 

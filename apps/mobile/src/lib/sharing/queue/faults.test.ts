@@ -128,10 +128,12 @@ function expectAgreement(share: Share, sender: SharingDevice, recipient: Sharing
   for (const task of [sentTask, receivedTask]) {
     if (task && task.state !== "archived") expect(task.share.status).toBe(status);
   }
-  if (status === "pending" || status === "accepted")
+  if (status === "pending" || status === "accepted") {
     expect(sentTask).toMatchObject({ state: "delegated", title });
-  if (status === "declined" || status === "cancelled")
+  }
+  if (status === "declined" || status === "cancelled") {
     expect(describeTask(sentTask)).not.toBe("delegated");
+  }
   if (status === "pending" || status === "declined") expect(receivedTask).toBeUndefined();
   if (status === "accepted") expect(receivedTask).toMatchObject({ state: "collected", title });
   if (status === "done") expect(["completed", "missing"]).toContain(describeTask(receivedTask));
@@ -156,11 +158,11 @@ test("under faults, each delegation ends as one share on which both sides agree"
         const device = devices[role];
         await renewExpiredSession(device);
         if (action === "relaunch") devices[role] = await relaunchDevice(device);
-        else if (action === "delegate")
+        else if (action === "delegate") {
           delegatedShareIds.push(
             device.tasks.getTask(delegateNewTask(device, MAYA))?.remoteShareId,
           );
-        else ACTIONS[action](device, index);
+        } else ACTIONS[action](device, index);
         void devices[role].sharing.refreshShares();
         await jest.advanceTimersByTimeAsync(index * 100);
       }

@@ -30,8 +30,9 @@ export function planWrites(
   const content = toShareContent(task);
   const fields = listUnsentFields(task, entry, editedFields);
   const writes: ShareWrite[] = [];
-  if (share.status === "queued")
+  if (share.status === "queued") {
     writes.push({ type: "create", identifiers: share.identifiers, content });
+  }
   if (fields.length > 0) writes.push({ type: "edit", fields, content });
   if (hasQueuedReminder(entry)) writes.push({ type: "remind" });
   return writes;
@@ -48,8 +49,9 @@ export function planRecipientWrites(
   entry?: QueueEntry,
 ): ShareWrite[] {
   const possibleStatuses = [status, ...listUnconfirmedStatuses(entry)];
-  if (isShareTerminated(status) || possibleStatuses.every((other) => other === targetStatus))
+  if (isShareTerminated(status) || possibleStatuses.every((other) => other === targetStatus)) {
     return [];
+  }
 
   const mustAcceptFirst =
     (targetStatus === "done" && status === "pending") ||

@@ -59,13 +59,15 @@ function getPrerequisites(
     ({ id, status }) => isShareOpen(status) && !tasksByShareId.has(id),
   );
   return {
-    needsSync: shares.some((share) => changesTask(share, tasksByShareId.get(share.id), accountId)),
+    needsSync: shares.some((share) =>
+      wouldChangeTask(share, tasksByShareId.get(share.id), accountId),
+    ),
     needsArchive: untrackedShares.some((share) => mayHaveArchivedTask(context, share)),
   };
 }
 
 /** Whether applying `share` edits or creates a task, of which iCloud may have a later version. */
-function changesTask(share: Share, task: SharedTask | undefined, accountId: string): boolean {
+function wouldChangeTask(share: Share, task: SharedTask | undefined, accountId: string): boolean {
   if (task) return share.revision > task.share.revision;
   return share.toUserId === accountId && share.status === "accepted";
 }
