@@ -56,6 +56,7 @@ function Calendar({ date, minimumDate = "", onChange }: CalendarProps): ReactEle
         {days.slice(0, 7).map((day) => (
           <Text
             align="center"
+            allowFontScaling={false}
             color="textSecondary"
             key={day}
             style={styles.dayCell}
