@@ -14,12 +14,15 @@ const MIN_MANIFEST_LENGTH = 1025;
 
 const versionSchema = z.object({ version: z.int() });
 
-const manifestSchema = z.object({
-  version: z.literal(STORAGE_FORMAT_VERSION),
-  generation: z.int(),
-  /** Maps a document's name to the generation that wrote it and its number of chunks. */
-  documents: z.record(z.string(), z.tuple([z.int(), z.int().positive()])),
-});
+// Compiled, because launch parses an entry for every archive partition.
+const manifestSchema = z.compile(
+  z.object({
+    version: z.literal(STORAGE_FORMAT_VERSION),
+    generation: z.int(),
+    /** Maps a document's name to the generation that wrote it and its number of chunks. */
+    documents: z.record(z.string(), z.tuple([z.int(), z.int().positive()])),
+  }),
+);
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
