@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
@@ -15,15 +15,19 @@ import { CompletionsCard } from "./CompletionsCard";
 import { OpenTaskCards } from "./OpenTaskCards";
 import { StreakCard } from "./StreakCard";
 
+const TITLE = "Statistics";
+
 export function StatisticsScreen(): ReactElement {
   const { clock, statistics, tips } = useRuntime();
   const today = useStore(clock, (state) => state.today);
-  const { dailyStats, hasRebuildFailed } = useStore(statistics.store);
+  const { dailyStats, hasRebuildFailed, isLoaded } = useStore(statistics.store);
   const tip = useStore(tips.store, selectTip);
   useFocusEffect(tips.rotateTip);
+  useEffect(() => void statistics.loadCache(), [statistics]);
 
+  if (!isLoaded) return <TabScreen title={TITLE}>{null}</TabScreen>;
   return (
-    <TabScreen title="Statistics">
+    <TabScreen title={TITLE}>
       {hasRebuildFailed && (
         <Banner
           action={{ label: "Try again", onPress: statistics.rebuildCache }}
