@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ShareStatusChip } from "@/screens/sharing/ShareStatusChip";
 import { goBack } from "@/screens/shell/navigation";
@@ -8,8 +8,13 @@ import { renderWithRuntime } from "../../../test/render-app";
 import { loseRequest, setUpParticipants } from "../../../test/sharing-device";
 import { DelegateSheet } from "./DelegateSheet";
 
+const mockIsFocused = jest.fn(() => true);
+
 jest.mock("@/screens/shell/navigation");
-jest.mock("expo-router", () => ({ useNavigation: () => ({ isFocused: () => true }) }));
+jest.mock("expo-router", () => ({
+  useFocusEffect: jest.fn(),
+  useNavigation: () => ({ isFocused: mockIsFocused }),
+}));
 
 const TASKS = [{ id: "venue", title: "Book the venue" }];
 
@@ -24,15 +29,34 @@ async function pressButton(name: string | RegExp) {
   await advanceTime(100);
 }
 
-test("a contact is matched by any of their identifiers, and the picker closes", async () => {
+test("a contact is matched by any of their identifiers", async () => {
   const sender = await renderPicker();
-  jest.mocked(goBack).mockClear();
   await pressButton("Show my contacts");
 
   await pressButton("Maya Klein, +1 202 555 0164");
 
   expect(sender.tasks.getTask("venue")?.share?.status).toBe("pending");
+});
+
+test("the picker closes once the task is sent", async () => {
+  await renderPicker();
+  jest.mocked(goBack).mockClear();
+  await pressButton("Show my contacts");
+
+  await pressButton(/Maya Klein/);
+
   expect(goBack).toHaveBeenCalledTimes(1);
+});
+
+test("a picker that was covered when the answer arrived accepts another choice", async () => {
+  const sender = await renderPicker();
+  await pressButton("Show my contacts");
+  mockIsFocused.mockReturnValueOnce(false);
+  await pressButton(/Ben Rossi/);
+
+  await pressButton(/Maya Klein/);
+
+  expect(sender.tasks.getTask("venue")?.share?.personName).toBe("Maya Klein");
 });
 
 test("the share sheet opens by itself for an unmatched person", async () => {
@@ -50,7 +74,7 @@ test("after a late answer, only the row's chip opens the share sheet", async () 
   sender.network.fault = loseRequest;
   await pressButton(/Ben Rossi/);
   sender.network.fault = null;
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
 
   screen.rerender(<ShareStatusChip task={sender.tasks.getTask("venue")!} />);
   await pressButton("Send as text");

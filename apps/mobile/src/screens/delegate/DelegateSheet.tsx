@@ -56,6 +56,7 @@ export function DelegateSheet({ taskId }: { taskId: string }): ReactElement {
       <PeopleList
         addressBook={addressBook}
         header={<DelegationOptions task={task} />}
+        isSending={status === "sending"}
         onChoose={delegateTask}
         onEnterManually={() => setIsEnteringManually(true)}
         onQueryChange={setQuery}

@@ -20,6 +20,7 @@ type PeopleListProps = {
   recentPeople: readonly Person[];
   region: string | null;
   query: string;
+  isSending: boolean;
   /** Shown above the people, except during a search. */
   header: ReactElement;
   onQueryChange: (query: string) => void;
@@ -32,6 +33,7 @@ export function PeopleList({
   recentPeople,
   region,
   query,
+  isSending,
   header,
   onQueryChange,
   onChoose,
@@ -53,9 +55,10 @@ export function PeopleList({
     return (
       <PersonRow
         hasAccount={item.hasAccount}
-        isSending={item.key === chosenKey}
+        isSending={isSending && item.key === chosenKey}
         onPress={() => {
-          setChosenKey(chosenKey ?? item.key);
+          if (isSending) return;
+          setChosenKey(item.key);
           onChoose(recipient);
         }}
         recipient={recipient}

@@ -34,7 +34,8 @@ export function useDelegation(taskId: string): Delegation {
     await waitWithTimeout(sharing.flushPendingWork(), MATCH_TIMEOUT_MS);
 
     const task = tasks.getTask(taskId);
-    if (!task || !navigation.isFocused()) return;
+    // `goBack` would close whatever the user has opened meanwhile.
+    if (!task || !navigation.isFocused()) return setStatus("choosing");
     AccessibilityInfo.announceForAccessibility(`Delegated “${task.title}”`);
     if (getDeliveryStatus(task) === "unshared") {
       setStatus("unshared");
