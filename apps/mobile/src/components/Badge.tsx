@@ -4,14 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { MAX_COMPACT_FONT_SCALE, radii, type Tone, tones, useTheme } from "@/theme";
 
 import { Text } from "./Text";
+import { useFontScale } from "./use-font-scale";
 
 type BadgeProps = { count: number; tone?: Tone; testID?: string };
 
+/** At the default text size. It keeps the badge of a single digit round. */
+const MIN_WIDTH = 22;
+
 export function Badge({ count, tone = "primarySolid", testID }: BadgeProps): ReactElement {
   const { colors } = useTheme();
+  const minWidth = MIN_WIDTH * useFontScale(MAX_COMPACT_FONT_SCALE);
   return (
     <View
-      style={[styles.badge, { backgroundColor: colors[tones[tone].container] }]}
+      style={[styles.badge, { minWidth, backgroundColor: colors[tones[tone].container] }]}
       testID={testID}
     >
       <Text
@@ -27,7 +32,6 @@ export function Badge({ count, tone = "primarySolid", testID }: BadgeProps): Rea
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 22,
     alignItems: "center",
     paddingHorizontal: 7,
     paddingVertical: 1,

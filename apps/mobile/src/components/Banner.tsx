@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { radii, spacing, type Tone, tones, useIsLargeText, useTheme } from "@/theme";
 
 import { Button } from "./Button";
+import { FirstLineIcon } from "./FirstLineIcon";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -28,8 +29,12 @@ export function Banner({
   const { foreground, container } = tones[tone];
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[container] }, style]}>
-      <Icon color={foreground} name={icon} />
-      <View style={[styles.content, !isLargeText && styles.contentInline]}>
+      {isLargeText ? (
+        <FirstLineIcon color={foreground} name={icon} textVariant="metadata" />
+      ) : (
+        <Icon color={foreground} name={icon} />
+      )}
+      <View style={[styles.content, isLargeText ? styles.contentStacked : styles.contentInline]}>
         <Text color={foreground} style={styles.message} variant="metadata">
           {message}
         </Text>
@@ -54,10 +59,13 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
-  content: { flex: 1, alignItems: "flex-start" },
-  contentInline: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
-  action: { marginHorizontal: -spacing.sm },
+  content: { flex: 1, gap: spacing.lg },
+  contentStacked: { alignItems: "flex-start" },
+  contentInline: { flexDirection: "row", alignItems: "center" },
+  message: { flexGrow: 1, flexShrink: 1 },
+  // The touch target extends into the banner's padding.
+  action: { margin: -spacing.sm },
 });

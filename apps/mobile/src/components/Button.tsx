@@ -1,11 +1,21 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { type ColorName, radii, sizes, spacing, tones, useTheme } from "@/theme";
+import {
+  type ColorName,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  useTheme,
+} from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Pressable, type PressableProps } from "./Pressable";
+import { Spinner } from "./Spinner";
 import { Text } from "./Text";
+import { useFontScale } from "./use-font-scale";
 
 const VARIANT_COLORS = {
   primary: tones.primarySolid,
@@ -44,6 +54,7 @@ export function Button({
   const { container } = VARIANT_COLORS[variant];
   const foreground = color ?? VARIANT_COLORS[variant].foreground;
   const isLarge = size === "large";
+  const iconSize = (isLarge ? 20 : 16) * useFontScale(MAX_COMPACT_FONT_SCALE);
   return (
     <Pressable
       aria-busy={isLoading}
@@ -59,8 +70,8 @@ export function Button({
           container ? { backgroundColor: colors[container] } : styles.unfilled,
         ]}
       >
-        {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-        {!isLoading && icon && <Icon color={foreground} name={icon} size={isLarge ? 20 : 16} />}
+        {isLoading && <Spinner color={foreground} />}
+        {!isLoading && icon && <Icon color={foreground} name={icon} size={iconSize} />}
         <Text
           align="center"
           color={foreground}
@@ -92,7 +103,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
   },
-  small: { minHeight: 36, gap: spacing.xs, paddingHorizontal: 14, borderRadius: radii.full },
+  // With `radii.full`, a label that wraps would touch the corners.
+  small: { minHeight: 36, gap: spacing.xs, paddingHorizontal: 14, borderRadius: 26 },
   unfilled: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -17,8 +17,8 @@ type DialogAction = {
 
 type ConfirmationDialogProps = {
   title: string;
-  message?: string;
-  /** Why the last action failed. */
+  message: string;
+  /** Why the last action failed. It replaces `message`, which at a large text size would hide it. */
   error?: string | null;
   /** Stacked above the cancel button. An action does not close the dialog by itself. */
   actions: readonly DialogAction[];
@@ -36,26 +36,34 @@ export function ConfirmationDialog({
   onCancel,
 }: ConfirmationDialogProps): ReactElement {
   return (
-    <Dialog label={title} onDismiss={onCancel}>
+    <Dialog
+      footer={
+        <>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button label={cancelLabel} onPress={onCancel} variant="neutral" />
+        </>
+      }
+      label={title}
+      onDismiss={onCancel}
+    >
       <View style={styles.texts}>
         <Text role="heading" variant="sheetTitle">
           {title}
         </Text>
-        {message ? (
+        {error ? (
+          <FieldError message={error} />
+        ) : (
           <Text color="textSecondary" variant="callout">
             {message}
           </Text>
-        ) : null}
-        {error ? <FieldError message={error} /> : null}
+        )}
       </View>
-      {actions.map((action) => (
-        <Button key={action.label} {...action} />
-      ))}
-      <Button label={cancelLabel} onPress={onCancel} variant="neutral" />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+  texts: { gap: spacing.sm, padding: spacing.sm },
 });

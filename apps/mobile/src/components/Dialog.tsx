@@ -3,16 +3,22 @@ import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-
 
 import { createThemedStyles, radii, shadows, spacing } from "@/theme";
 
+import { PanelFooter } from "./PanelFooter";
+import { useIsOverflowing } from "./use-is-overflowing";
+
 type DialogProps = {
   /** The accessibility label. */
   label: string;
   onDismiss: () => void;
+  /** Stays visible below `children`, which scroll when they do not fit. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A centered modal panel, shown for as long as it is mounted. */
-export function Dialog({ label, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ label, onDismiss, footer, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { isOverflowing, measurementProps } = useIsOverflowing();
 
   // An open keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
@@ -38,11 +44,13 @@ export function Dialog({ label, onDismiss, children }: DialogProps): ReactElemen
         <View aria-label={label} aria-modal role="alertdialog" style={styles.panel}>
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
             keyboardShouldPersistTaps="handled"
+            {...measurementProps}
           >
             {children}
           </ScrollView>
+          {footer ? <PanelFooter hasSeparator={isOverflowing}>{footer}</PanelFooter> : null}
         </View>
       </View>
     </Modal>
@@ -67,4 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.floating,
   },
   content: { gap: spacing.sm, padding: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.xs },
 }));

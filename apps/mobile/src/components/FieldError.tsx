@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Icon } from "./Icon";
+import { FirstLineIcon } from "./FirstLineIcon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./use-announcement";
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.error}>
-      <Icon color="error" name="alert-circle" size={17} />
+      <FirstLineIcon color="error" name="alert-circle" size={17} textVariant="metadata" />
       <Text color="error" style={styles.message} variant="metadata">
         {message}
       </Text>

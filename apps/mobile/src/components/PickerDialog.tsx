@@ -22,17 +22,22 @@ export function PickerDialog({
   children,
 }: PickerDialogProps): ReactElement {
   return (
-    <Dialog label={`Choose a ${mode}`} onDismiss={onCancel}>
+    <Dialog
+      footer={
+        <View style={styles.buttons}>
+          <Button label="Cancel" onPress={onCancel} style={styles.button} variant="neutral" />
+          <Button label="Done" onPress={onConfirm} style={styles.button} />
+        </View>
+      }
+      label={`Choose a ${mode}`}
+      onDismiss={onCancel}
+    >
       {children}
-      <View style={styles.buttons}>
-        <Button label="Cancel" onPress={onCancel} style={styles.button} variant="neutral" />
-        <Button label="Done" onPress={onConfirm} style={styles.button} />
-      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.xs },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   button: { flexGrow: 1, minWidth: "40%" },
 });

@@ -2,7 +2,13 @@ import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { playSelectionHaptic } from "@/lib/haptics";
-import { createThemedStyles, MAX_COMPACT_FONT_SCALE, shadows, sizes } from "@/theme";
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  shadows,
+  sizes,
+  useIsLargeText,
+} from "@/theme";
 
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
@@ -16,6 +22,8 @@ type SegmentedControlProps<Value> = {
   style?: StyleProp<ViewStyle>;
 };
 
+const LARGE_TEXT_MAX_COLUMN_COUNT = 3;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -24,6 +32,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Left to wrap by themselves, the options would put the last one alone on a second row.
+  const hasTwoRows = useIsLargeText() && options.length > LARGE_TEXT_MAX_COLUMN_COUNT;
+  const columnPercent = Math.floor(100 / Math.ceil(options.length / 2));
 
   function selectValue(selectedValue: Value): void {
     if (selectedValue === value) return;
@@ -42,7 +53,7 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             onPress={() => selectValue(option.value)}
             role="radio"
-            style={styles.touchTarget}
+            style={[styles.touchTarget, hasTwoRows && { flexBasis: `${columnPercent}%` }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -7,9 +7,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, radii, shadows, sizes, spacing, useIsTablet } from "@/theme";
 
+import { AndroidBackHandler } from "./AndroidBackHandler";
 import { HeaderSeparator } from "./HeaderSeparator";
-import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { PanelFooter } from "./PanelFooter";
+import { SheetHeader } from "./SheetHeader";
+import { useIsOverflowing } from "./use-is-overflowing";
 import { useIsScrolled } from "./use-is-scrolled";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -18,7 +20,7 @@ type SheetProps = {
   subtitle?: string;
   /** Called after the user has dismissed the sheet and it has animated out. */
   onClose: () => void;
-  /** Shows a back button, for a second step inside one sheet. */
+  /** For a second step inside one sheet. A back button and Android's Back call it. */
   onBack?: () => void;
   /**
    * True fits the sheet to `children`, pads them and scrolls them when needed. False makes the
@@ -50,9 +52,7 @@ export function Sheet({
     isTablet,
     onClose,
   );
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  const { isOverflowing, measurementProps } = useIsOverflowing();
   const { isScrolled, trackScroll } = useIsScrolled();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -69,6 +69,7 @@ export function Sheet({
       role="dialog"
       style={styles.fill}
     >
+      {onBack && <AndroidBackHandler onBack={onBack} />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -103,28 +104,12 @@ export function Sheet({
             <GestureDetector gesture={createDragGesture()}>
               <View collapsable={false} testID="sheet-header">
                 {!isTablet && <View style={styles.dragHandle} />}
-                <View style={styles.header}>
-                  {onBack && (
-                    <IconButton
-                      icon="chevron-back"
-                      label="Back"
-                      onPress={onBack}
-                      size={24}
-                      style={styles.backButton}
-                    />
-                  )}
-                  <View style={styles.fill}>
-                    <Text role="heading" variant="sheetTitle">
-                      {title}
-                    </Text>
-                    {subtitle ? (
-                      <Text color="textSecondary" numberOfLines={1} variant="metadata">
-                        {subtitle}
-                      </Text>
-                    ) : null}
-                  </View>
-                  <IconButton icon="close" label="Close" onPress={dismissSheet} tone="neutral" />
-                </View>
+                <SheetHeader
+                  onBack={onBack}
+                  onClose={dismissSheet}
+                  subtitle={subtitle}
+                  title={title}
+                />
               </View>
             </GestureDetector>
             {isOverflowing && isScrolled && <HeaderSeparator />}
@@ -133,10 +118,9 @@ export function Sheet({
                 alwaysBounceVertical={false}
                 ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"
-                onContentSizeChange={(_width, height) => setContentHeight(height)}
-                onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
                 onScroll={trackScroll}
                 scrollEventThrottle={16}
+                {...measurementProps}
               >
                 <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
                   <View
@@ -150,9 +134,7 @@ export function Sheet({
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
-            {footer ? (
-              <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>
-            ) : null}
+            {footer ? <PanelFooter hasSeparator={isOverflowing}>{footer}</PanelFooter> : null}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
@@ -192,15 +174,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
     opacity: 0.35,
   },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingStart: sizes.listMargin,
-    paddingEnd: 14,
-    paddingVertical: spacing.sm,
-  },
-  backButton: { marginStart: -14, marginEnd: -spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: sizes.cardMargin,
@@ -208,14 +181,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.lg,
   },
   contentAboveFooter: { paddingBottom: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: sizes.cardMargin,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-    borderTopWidth: sizes.separator,
-    borderTopColor: "transparent",
-  },
-  // Only the color changes: a change in height would move the content after it is measured.
-  dividedFooter: { borderTopColor: colors.separator },
 }));

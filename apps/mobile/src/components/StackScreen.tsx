@@ -10,6 +10,7 @@ import { IconButton } from "./IconButton";
 import { Screen, type ScreenProps } from "./Screen";
 import { screenStyles } from "./screen-styles";
 import { Text } from "./Text";
+import { useFontScale } from "./use-font-scale";
 import { useIsScrolled } from "./use-is-scrolled";
 
 type StackScreenProps = ScreenProps & {
@@ -32,7 +33,8 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isScrolled, trackScroll } = useIsScrolled(title ? typography.screenTitle.lineHeight : 0);
+  const titleHeight = typography.screenTitle.lineHeight * useFontScale(MAX_COMPACT_FONT_SCALE);
+  const { isScrolled, trackScroll } = useIsScrolled(title ? titleHeight : 0);
   return (
     <Screen backgroundColor={backgroundColor}>
       <View style={[screenStyles.column, styles.header]}>

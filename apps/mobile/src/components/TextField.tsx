@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { createThemedStyles, radii } from "@/theme";
+import { createThemedStyles, radii, spacing } from "@/theme";
 
 import { FieldError } from "./FieldError";
 import { Text } from "./Text";
@@ -9,14 +9,11 @@ import { TextInput, type TextInputProps } from "./TextInput";
 
 type TextFieldProps = Omit<TextInputProps, "style"> & {
   label: string;
-  /** Shown below the field while there is no `error`. */
-  hint?: string;
   error?: string | null;
 };
 
 export function TextField({
   label,
-  hint,
   error,
   onFocus,
   onBlur,
@@ -43,11 +40,6 @@ export function TextField({
         {...props}
       />
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <Text color="textSecondary" variant="metadata">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }
@@ -57,6 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     minHeight: 50,
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderWidth: 1.5,
     borderColor: colors.separator,
     borderRadius: radii.field,

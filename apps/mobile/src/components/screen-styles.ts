@@ -11,6 +11,5 @@ export const screenStyles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: sizes.cardMargin,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xxxl,
   },
 });

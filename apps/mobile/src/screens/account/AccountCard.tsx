@@ -9,7 +9,7 @@ import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import type { SessionState } from "@/lib/sharing/account/session";
 import { formatUserIdentifier } from "@/lib/sharing/people/identifiers";
-import { sizes, spacing } from "@/theme";
+import { sizes, spacing, useIsLargeText } from "@/theme";
 
 import { useSession } from "./use-session";
 
@@ -25,6 +25,7 @@ function describeSession({ user, isExpired }: SessionState): { title: string; su
 
 export function AccountCard(): ReactElement {
   const session = useSession();
+  const isLargeText = useIsLargeText();
   const { title, subtitle } = describeSession(session);
   return (
     <Card>
@@ -34,7 +35,7 @@ export function AccountCard(): ReactElement {
         onPress={() => router.navigate(session.user ? "/account" : "/sign-in")}
         style={styles.row}
       >
-        <Avatar name={session.user?.displayName ?? ""} size={sizes.touchTarget} />
+        {!isLargeText && <Avatar name={session.user?.displayName ?? ""} size={sizes.touchTarget} />}
         <View style={styles.texts}>
           <Text weight="semibold">{title}</Text>
           <Text color={session.isExpired ? "defer" : "textSecondary"} variant="metadata">

@@ -64,7 +64,7 @@ export function AccountScreen(): ReactElement {
           icon="trash-outline"
           isDestructive
           label="Delete account"
-          message="Tasks you’ve sent are cancelled, and tasks you’ve received are declined. Your list stays on this device. This can’t be undone."
+          message="This cancels the tasks you’ve sent and declines those you’ve received. It can’t be undone. Your list stays on this device."
           onSuccess={goBack}
           performAction={account.deleteAccount}
           title="Delete your account?"

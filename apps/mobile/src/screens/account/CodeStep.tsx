@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 
+import { AndroidBackHandler } from "@/components/AndroidBackHandler";
 import { Button } from "@/components/Button";
 import { playRefusalHaptic } from "@/lib/haptics";
 import { describeRequestError } from "@/lib/sharing/account/describe-request-error";
@@ -20,6 +21,9 @@ type CodeStepProps = {
   onSignedIn: (user: User) => void;
   onBack: () => void;
 };
+
+// U+2011 is a hyphen at which a line does not break.
+const EMAIL_TITLE = "Check your e\u2011mail";
 
 export function CodeStep({
   sentCode,
@@ -58,8 +62,9 @@ export function CodeStep({
       icon={isEmail(identifier) ? "mail-outline" : "chatbubble-outline"}
       message={`We sent a ${CODE_LENGTH}-digit code to ${formatIdentifier(identifier)}. It works for 10 minutes.`}
       onBack={onBack}
-      title={isEmail(identifier) ? "Check your e-mail" : "Check your messages"}
+      title={isEmail(identifier) ? EMAIL_TITLE : "Check your messages"}
     >
+      <AndroidBackHandler onBack={onBack} />
       <CodeField
         code={code}
         error={describeRequestError(verification.error ?? codeRequest.error)}

@@ -5,7 +5,7 @@ import type { IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { StackScreen } from "@/components/StackScreen";
 import { Text } from "@/components/Text";
-import { spacing } from "@/theme";
+import { spacing, useIsLargeText } from "@/theme";
 
 type SignInStepProps = {
   icon: IconName;
@@ -22,10 +22,11 @@ export function SignInStep({
   onBack,
   children,
 }: SignInStepProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <StackScreen backgroundColor="surface" onBack={onBack}>
-      <View style={styles.step}>
-        <IconCircle icon={icon} size={56} />
+      <View style={[styles.step, !isLargeText && styles.inset]}>
+        {!isLargeText && <IconCircle icon={icon} size={56} />}
         <View style={styles.texts}>
           <Text role="heading" variant="screenTitle">
             {title}
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     alignSelf: "center",
     gap: spacing.lg,
-    paddingHorizontal: spacing.sm,
   },
+  inset: { paddingHorizontal: spacing.sm },
   texts: { gap: spacing.sm, marginBottom: spacing.xs },
 });

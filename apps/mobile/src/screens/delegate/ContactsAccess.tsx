@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, Linking, type StyleProp, View, type ViewStyle } from "react-native";
+import { Linking, type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { useTheme } from "@/theme";
+import { Spinner } from "@/components/Spinner";
 
 import { PickerMessage } from "./PickerMessage";
 import type { AddressBook } from "./use-address-book";
@@ -12,14 +12,11 @@ type ContactsAccessProps = { addressBook: AddressBook; style?: StyleProp<ViewSty
 
 /** Explains why contacts are missing, and offers the way to get them. */
 export function ContactsAccess({ addressBook, style }: ContactsAccessProps): ReactElement | null {
-  const { colors } = useTheme();
   const { status, contacts, requestAccess } = addressBook;
 
   switch (status) {
     case "loading":
-      return (
-        <ActivityIndicator aria-label="Loading contacts" color={colors.primary} style={style} />
-      );
+      return <Spinner label="Loading contacts" style={style} />;
     case "undetermined":
       return (
         <View style={style}>

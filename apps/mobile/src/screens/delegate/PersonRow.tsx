@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { Avatar } from "@/components/Avatar";
 import { Chip } from "@/components/Chip";
 import { Pressable } from "@/components/Pressable";
+import { Spinner } from "@/components/Spinner";
 import { Text } from "@/components/Text";
 import { formatIdentifier } from "@/lib/sharing/people/identifiers";
 import type { Recipient } from "@/lib/sharing/people/recipients";
-import { createThemedStyles, sizes, spacing, useIsLargeText, useTheme } from "@/theme";
+import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
 
 type PersonRowProps = {
   recipient: Recipient;
@@ -23,7 +24,6 @@ export function PersonRow({
   onPress,
 }: PersonRowProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { displayName, identifiers } = recipient;
   const identifier = identifiers[0] ? formatIdentifier(identifiers[0]) : "No phone or e-mail";
@@ -42,21 +42,17 @@ export function PersonRow({
       <Avatar name={displayName} />
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text numberOfLines={2} variant="rowTitle">
+          <Text numberOfLines={isLargeText ? 4 : 2} variant="rowTitle">
             {title}
           </Text>
           {subtitle ? (
-            <Text color="textSecondary" numberOfLines={1} variant="metadata">
+            <Text color="textSecondary" numberOfLines={isLargeText ? 2 : 1} variant="metadata">
               {subtitle}
             </Text>
           ) : null}
           {isLargeText && <View style={styles.stackedChip}>{accountChip}</View>}
         </View>
-        {isSending ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          !isLargeText && accountChip
-        )}
+        {isSending ? <Spinner /> : !isLargeText && accountChip}
       </View>
     </Pressable>
   );

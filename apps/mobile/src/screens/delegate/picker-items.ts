@@ -9,7 +9,7 @@ import type { Person } from "@/lib/tasks/model";
 
 const MAX_RECENT_COUNT = 5;
 
-export type PersonItem = {
+type PersonItem = {
   type: "person";
   key: string;
   /** A function, so that only the visible rows parse phone numbers. */

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { Sheet } from "@/components/Sheet";
+import { Spinner } from "@/components/Spinner";
+import { useAnnouncement } from "@/components/use-announcement";
 import { createExportFile, type ExportFormat } from "@/lib/import-export/export-data";
 import { StorageReadError } from "@/lib/storage/storage-read-error";
 import { useRuntime } from "@/runtime/runtime-context";
 import { ExportCopyButton } from "@/screens/shell/ExportCopyButton";
-import { useTheme } from "@/theme";
-
-import { goBack } from "../shell/navigation";
+import { goBack } from "@/screens/shell/navigation";
 
 const EXPORT_OPTIONS = [
   {
@@ -35,9 +34,9 @@ const FAILURE_MESSAGES = {
 
 export function ExportSheet(): ReactElement {
   const runtime = useRuntime();
-  const { colors } = useTheme();
   const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
   const [failure, setFailure] = useState<"read" | "write" | null>(null);
+  useAnnouncement(failure && FAILURE_MESSAGES[failure]);
 
   async function shareExport(format: ExportFormat): Promise<void> {
     if (pendingFormat) return;
@@ -62,11 +61,7 @@ export function ExportSheet(): ReactElement {
           <CardRow
             key={format}
             {...row}
-            trailing={
-              format === pendingFormat ? (
-                <ActivityIndicator aria-label="Preparing the file" color={colors.primary} />
-              ) : undefined
-            }
+            trailing={format === pendingFormat && <Spinner label="Preparing the file" />}
             onPress={() => void shareExport(format)}
           />
         ))}

@@ -5,22 +5,31 @@ import { Card } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
-import { spacing } from "@/theme";
+import { useAnnouncement } from "@/components/use-announcement";
+import { spacing, type Tone } from "@/theme";
 
-type ImportHeadlineProps = { icon: IconName; title: string; detail: string; children?: ReactNode };
+type ImportHeadlineProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail: string;
+  children?: ReactNode;
+};
 
 const ICON_CIRCLE_SIZE = 56;
 
 export function ImportHeadline({
   icon,
+  tone,
   title,
   detail,
   children,
 }: ImportHeadlineProps): ReactElement {
+  useAnnouncement(title);
   return (
     <Card isPadded>
-      <View style={styles.headline} aria-live="polite">
-        <IconCircle icon={icon} tone="primary" size={ICON_CIRCLE_SIZE} />
+      <View style={styles.headline}>
+        <IconCircle icon={icon} tone={tone} size={ICON_CIRCLE_SIZE} />
         <Text variant="sheetTitle" role="heading" align="center" style={styles.title}>
           {title}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
+import { Icon } from "@/components/Icon";
 import { SectionLabel } from "@/components/SectionLabel";
 import type { SkippedItem } from "@/lib/import-export/import-contents";
 import { shortenTitle } from "@/lib/tasks/text";
@@ -42,7 +43,7 @@ export function ImportReport({ summary }: { summary: ImportSummary }): ReactElem
             {skipReasons.map((reason) => (
               <CardRow
                 key={reason}
-                icon="alert-circle-outline"
+                leading={<Icon color="defer" name="alert-circle-outline" />}
                 label={listLabels(skippedItems.filter((item) => item.reason === reason))}
                 subtitle={reason}
               />

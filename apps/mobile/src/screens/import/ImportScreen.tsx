@@ -3,25 +3,25 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { formatCount } from "@/components/format-count";
 import { StackScreen } from "@/components/StackScreen";
+import { goBack } from "@/screens/shell/navigation";
 
-import { goBack } from "../shell/navigation";
 import { ImportHeadline } from "./ImportHeadline";
 import { ImportProgress } from "./ImportProgress";
 import { ImportReport } from "./ImportReport";
 import { ImportSources } from "./ImportSources";
-import { useImport } from "./use-import";
+import { type ImportFlow, useImport } from "./use-import";
 
 export function ImportScreen(): ReactElement {
+  const flow = useImport();
   return (
-    <StackScreen title="Import" onBack={goBack}>
-      <ImportStep />
+    // The key starts each step scrolled to its top.
+    <StackScreen key={flow.state.step} title="Import" onBack={goBack}>
+      <ImportStep {...flow} />
     </StackScreen>
   );
 }
 
-function ImportStep(): ReactElement {
-  const { state, chooseFile, confirmImport } = useImport();
-
+function ImportStep({ state, chooseFile, confirmImport }: ImportFlow): ReactElement {
   if (state.step === "choose" || state.step === "read") {
     return (
       <ImportSources
@@ -42,7 +42,12 @@ function ImportStep(): ReactElement {
   if (state.step === "result") {
     return (
       <>
-        <ImportHeadline icon="checkmark" title={`Imported ${taskCountText}`} detail={sourceText}>
+        <ImportHeadline
+          icon="checkmark"
+          tone="primarySolid"
+          title={`Imported ${taskCountText}`}
+          detail={sourceText}
+        >
           <Button label="Done" onPress={goBack} />
         </ImportHeadline>
         <ImportReport summary={summary} />

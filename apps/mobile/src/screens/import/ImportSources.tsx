@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { SectionLabel } from "@/components/SectionLabel";
+import { useAnnouncement } from "@/components/use-announcement";
 
 import { ImportHeadline } from "./ImportHeadline";
 
@@ -22,6 +23,7 @@ export function ImportSources({
   isReading,
   onChooseFile,
 }: ImportSourcesProps): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <>
       {errorMessage && <Banner icon="alert-circle-outline" tone="error" message={errorMessage} />}

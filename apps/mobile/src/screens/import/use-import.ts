@@ -16,7 +16,7 @@ type ImportState =
   | { step: "save"; progress: number }
   | { step: "result"; summary: ImportSummary };
 
-type ImportFlow = {
+export type ImportFlow = {
   state: ImportState;
   chooseFile: () => Promise<void>;
   confirmImport: (summary: ImportSummary) => Promise<void>;

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { SelectableCircle } from "@/components/SelectableCircle";
 import { formatDate } from "@/lib/dates/format";
 import { addToDate, type LocalDate } from "@/lib/dates/local-date";
+import { useIsLargeText } from "@/theme";
 
 import { WeekRow } from "./WeekRow";
 
@@ -16,12 +17,13 @@ type DayStripProps = {
 };
 
 export function DayStrip({ today, selectedDate, onSelect }: DayStripProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addToDate(today, index, "day"));
   return (
     <WeekRow aria-label="Next 7 days" role="radiogroup">
       {dates.map((date) => (
         <SelectableCircle
-          caption={date === today ? "Today" : formatDate(date, "shortWeekday")}
+          caption={date === today && !isLargeText ? "Today" : formatDate(date, "shortWeekday")}
           isSelected={date === selectedDate}
           key={date}
           label={formatDate(date, "longDate")}

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
-import { MAX_FONT_SCALE, radii, spacing, type Tone, tones, useTheme } from "@/theme";
+import { useFontScale } from "@/components/use-font-scale";
+import { radii, spacing, type Tone, tones, useTheme } from "@/theme";
 
 import { GroupHeader } from "./GroupHeader";
 
@@ -18,11 +19,11 @@ const MIN_TILE_WIDTH = 64;
 
 export function PresetGroup({ title, tone, presets }: PresetGroupProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { foreground, container } = tones[tone];
   const tileStyle = {
     backgroundColor: colors[container],
-    flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+    flexBasis: MIN_TILE_WIDTH * fontScale,
   };
   return (
     <View>

@@ -1,12 +1,11 @@
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
-import { BackHandler, Platform, StyleSheet, View } from "react-native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
-import { ConfirmationDialog } from "@/components/ConfirmationDialog";
 import { Sheet } from "@/components/Sheet";
 import { formatDueAt, formatShortDate } from "@/lib/dates/format";
 import type { Task } from "@/lib/tasks/model";
@@ -29,6 +28,7 @@ import {
 } from "./schedule-draft";
 import { ScheduleForm } from "./ScheduleForm";
 import { SchedulePresets } from "./SchedulePresets";
+import { ScopeDialog } from "./ScopeDialog";
 
 const TITLE = "When?";
 
@@ -65,16 +65,6 @@ function TaskScheduleSheet({
   const [formOffset, setFormOffset] = useState(0);
   const draft = editedDraft ?? createScheduleDraft(task, today);
   const canClearDate = task.dueAt !== null || task.state === "someday";
-
-  // Android's back gesture would otherwise close the whole sheet and discard the form.
-  useEffect(() => {
-    if (Platform.OS !== "android" || step !== "repeat") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep("form");
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
 
   function editDraft(fields: Partial<ScheduleDraft>): void {
     setEditedDraft({ ...draft, ...fields });
@@ -170,21 +160,9 @@ function TaskScheduleSheet({
         </View>
       </View>
       {destinationAfterScopeChoice && (
-        <ConfirmationDialog
-          actions={[
-            {
-              label: "This time",
-              onPress: () => saveDraft("occurrence", destinationAfterScopeChoice),
-            },
-            {
-              label: "Every time",
-              variant: "secondary",
-              onPress: () => saveDraft("series", destinationAfterScopeChoice),
-            },
-          ]}
-          message="Move it just this time, or from now on?"
+        <ScopeDialog
           onCancel={() => setDestinationAfterScopeChoice(null)}
-          title="This task repeats"
+          onChoose={(scope) => saveDraft(scope, destinationAfterScopeChoice)}
         />
       )}
     </Sheet>

@@ -33,7 +33,7 @@ export function InboxRow({ share }: { share: Share }): ReactElement {
       >
         <Avatar name={senderName} tone="delegateSolid" />
         <View style={styles.texts}>
-          <Text numberOfLines={2} variant="rowTitle">
+          <Text numberOfLines={isLargeText ? 4 : 2} variant="rowTitle">
             {share.title}
           </Text>
           <Text color="textSecondary" numberOfLines={2} variant="metadata">
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.md,
   },
-  fullWidth: { flexBasis: "100%" },
+  fullWidth: { flexBasis: "100%", marginBottom: spacing.sm },
   texts: { flex: 1 },
   actions: { flexDirection: "row", gap: spacing.xs },
 }));

@@ -76,7 +76,7 @@ export function IncomingTaskSheet({ shareId }: { shareId: string }): ReactElemen
             },
           ]}
           error={describeRequestError(block.error)}
-          message={`Tasks from ${getFirstName(senderName)} in your Inbox are declined, and no new ones can reach you. You can unblock in Settings.`}
+          message={`This declines ${getFirstName(senderName)}’s tasks in your Inbox and stops new ones. You can unblock in Settings.`}
           onCancel={() => setIsConfirmingBlock(false)}
           title={`Block ${senderName}?`}
         />

@@ -1,15 +1,14 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { Sheet } from "@/components/Sheet";
+import { Spinner } from "@/components/Spinner";
 import { useRuntime } from "@/runtime/runtime-context";
 import { goBack } from "@/screens/shell/navigation";
-import { useTheme } from "@/theme";
 
 export function MissingShareSheet(): ReactElement {
   const { sharing } = useRuntime();
-  const { colors } = useTheme();
   const [hasFetched, setHasFetched] = useState(false);
 
   // A link can name a share that this device has not fetched yet.
@@ -22,11 +21,11 @@ export function MissingShareSheet(): ReactElement {
       {hasFetched ? (
         <EmptyState
           icon="file-tray-outline"
-          message="It was answered or taken back."
-          title="This task is no longer waiting"
+          message="It was answered or taken back, or it will arrive when you’re online."
+          title="Not in your Inbox"
         />
       ) : (
-        <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.spinner} />
+        <Spinner label="Loading" style={styles.spinner} />
       )}
     </Sheet>
   );

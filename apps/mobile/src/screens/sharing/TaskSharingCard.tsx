@@ -16,7 +16,7 @@ function describeReceivedTask(task: Task, share: ShareState): string {
   if (share.status === "cancelled") return `${name} cancelled it. It’s yours to keep or delete.`;
   if (share.status === "declined") return "Declined, so it’s no longer shared.";
   if (share.error) return share.error;
-  if (isOpen(task)) return `${name} is told when you finish or delete it.`;
+  if (isOpen(task)) return `${name} will know when you finish or delete it.`;
   return share.status === "done" ? `${name} knows it’s done.` : `${name} will be told it’s done.`;
 }
 

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   stackedHeader: { flexDirection: "column-reverse", gap: spacing.sm },
   figure: { flexShrink: 1 },
   // Aligns the visible track, which is shorter than its touch target, with the card's padding.
-  rangeControl: { marginTop: -5 },
+  rangeControl: { minWidth: 136, marginTop: -5 },
 });

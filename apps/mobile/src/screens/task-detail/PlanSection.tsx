@@ -16,11 +16,11 @@ import {
   toLocalDateTime,
 } from "@/lib/dates/local-date";
 import { hasReminder as hasLocalReminder } from "@/lib/reminders/occurrences";
+import { findSound } from "@/lib/reminders/sounds";
 import type { Task } from "@/lib/tasks/model";
 import { isOverdue } from "@/lib/tasks/queries";
 import { useRuntime } from "@/runtime/runtime-context";
 import { NotificationPermissionBanner } from "@/screens/reminders/NotificationPermissionBanner";
-import { TaskSoundRow } from "@/screens/reminders/TaskSoundRow";
 import { DelegateRow } from "@/screens/schedule/DelegateRow";
 import { getRepeatLabel } from "@/screens/schedule/describe-repeat";
 
@@ -51,7 +51,7 @@ export function PlanSection({ task }: { task: Task }): ReactElement {
   const hasReminder = task.reminderOn && task.dueAt !== null;
 
   function openSheet(
-    pathname: "/schedule" | "/repeat" | "/delegate",
+    pathname: "/schedule" | "/repeat" | "/sound" | "/delegate",
     params?: { expanded: "1" },
   ): void {
     Keyboard.dismiss();
@@ -91,7 +91,12 @@ export function PlanSection({ task }: { task: Task }): ReactElement {
           subtitle={hasReminder ? describeReminder(task, now, defaultReminderTime) : undefined}
           trailing={<Switch label="Reminder" onValueChange={changeReminder} value={hasReminder} />}
         />
-        <TaskSoundRow task={task} />
+        <CardRow
+          icon="musical-note-outline"
+          label="Sound"
+          onPress={() => openSheet("/sound")}
+          value={findSound(task.soundId)?.name ?? "Default"}
+        />
         <DelegateRow onPress={() => openSheet("/delegate")} task={task} />
       </Card>
     </>

@@ -74,5 +74,10 @@ function AddSubtaskRow({ taskId }: { taskId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: sizes.cardRowHeight, marginEnd: spacing.lg },
+  input: {
+    flex: 1,
+    minHeight: sizes.cardRowHeight,
+    marginEnd: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });

@@ -92,9 +92,9 @@ function SelectedTaskDetail({
     >
       {task.completedAt ? <CompletionBanner completedAt={task.completedAt} /> : null}
       <TitleCard task={task} />
+      <TaskSharingCard task={task} />
       <SubtaskSection task={task} />
       {isOpen(task) && <PlanSection task={task} />}
-      <TaskSharingCard task={task} />
     </StackScreen>
   );
 }

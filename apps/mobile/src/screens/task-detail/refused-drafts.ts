@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 /** Text that exceeded a limit when its field unmounted. */
-export type RefusedDraft = { taskId: string; fieldId: string; text: string; error: string };
+type RefusedDraft = { taskId: string; fieldId: string; text: string; error: string };
 
 /** Holds each draft until its field mounts again or the user discards it. */
 export const refusedDraftStore = createStore<{ drafts: RefusedDraft[] }>(() => ({ drafts: [] }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Icon } from "@/components/Icon";
+import { FirstLineIcon } from "@/components/FirstLineIcon";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import type { Tip } from "@/lib/tips/tip-catalog";
@@ -18,10 +18,10 @@ export function TipCard({ tip, onDismiss, children }: TipCardProps): ReactElemen
   const styles = useStyles();
   return (
     <View style={styles.card} testID="tip-card">
-      <Icon name="bulb-outline" />
+      <FirstLineIcon name="bulb-outline" textVariant="callout" />
       <View style={styles.content}>
-        <View accessible style={[styles.texts, onDismiss && styles.textsBeforeDismiss]}>
-          <Text variant="callout" weight="semibold">
+        <View accessible style={styles.texts}>
+          <Text style={onDismiss && styles.titleBeforeDismiss} variant="callout" weight="semibold">
             {tip.title}
           </Text>
           <Text variant="callout">{tip.text}</Text>
@@ -52,6 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { flex: 1 },
   texts: { gap: 2 },
-  textsBeforeDismiss: { paddingEnd: spacing.xxl },
+  titleBeforeDismiss: { paddingEnd: spacing.xxl },
   dismissButton: { position: "absolute", top: spacing.xs, end: spacing.xs },
 }));
