@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { openList } from "./support/list-page";
+import { VIEWPORTS } from "./support/viewports";
 
 const TASKS = {
   seed: {
@@ -9,16 +10,12 @@ const TASKS = {
     ],
   },
 };
-const VIEWPORTS = {
-  landscape: { width: 1180, height: 820 },
-  portrait: { width: 820, height: 1180 },
-};
 
-test.use({ viewport: VIEWPORTS.landscape });
+test.use({ viewport: VIEWPORTS.tablet });
 
-for (const [orientation, viewport] of Object.entries(VIEWPORTS)) {
-  test(`a tablet in ${orientation} shows the detail beside the list`, async ({ page }) => {
-    await page.setViewportSize(viewport);
+for (const sizeName of ["tablet", "tablet-portrait"] as const) {
+  test(`the ${sizeName} viewport shows the detail beside the list`, async ({ page }) => {
+    await page.setViewportSize(VIEWPORTS[sizeName]);
     const list = await openList(page, TASKS);
     await list.openDetail("Plan the trip");
     await expect(page.getByText("Book flights")).toBeInViewport({ ratio: 1 });

@@ -2,8 +2,10 @@ import type { Page } from "@playwright/test";
 
 import { expect, openApp, relaunchApp, test } from "./support/fixtures";
 import { ListPage } from "./support/list-page";
+import { getButton } from "./support/locators";
 import {
   getNotifications,
+  listPendingRequests,
   readNotificationState,
   setNotificationState,
 } from "./support/notifications";
@@ -20,7 +22,7 @@ const TASK = {
 test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: "reduce" }));
 
 async function waitForPlan(page: Page) {
-  await expect.poll(async () => (await readNotificationState(page)).pending).toHaveLength(13);
+  await expect.poll(() => listPendingRequests(page)).toHaveLength(13);
 }
 
 async function openWithReminder(page: Page, path = "/") {
@@ -36,23 +38,42 @@ async function countDeliveries(page: Page) {
   return (await readNotificationState(page)).deliveryLog.length;
 }
 
-test("an ignored reminder fires again every 5 minutes until Done is pressed", async ({ page }) => {
+async function startFiveMinuteRepeats(page: Page) {
   await openWithReminder(page, "/settings");
   await page.getByRole("radio", { name: "5 min", exact: true }).tap();
   await relaunchApp(page);
   await waitForPlan(page);
-
   await setTime(page, "10:00");
   await expect(getNotifications(page)).toContainText("Call the dentist");
+}
+
+test("an ignored reminder fires again after 5 minutes", async ({ page }) => {
+  await startFiveMinuteRepeats(page);
+
   await setTime(page, "10:04");
   expect(await countDeliveries(page)).toBe(1);
   await setTime(page, "10:05");
   expect(await countDeliveries(page)).toBe(2);
+});
 
-  await getNotifications(page).first().getByRole("button", { name: "Done" }).tap();
+test("Done on a reminder completes its task", async ({ page }) => {
+  await openWithReminder(page);
+  await setTime(page, "10:00");
+
+  await getButton(getNotifications(page), "Done").tap();
+
   await expect(new ListPage(page).getTitles("done")).toHaveText(["Call the dentist"]);
-  await expect.poll(async () => (await readNotificationState(page)).pending).toEqual([]);
+});
+
+test("Done on a repeated reminder stops further repeats", async ({ page }) => {
+  await startFiveMinuteRepeats(page);
+  await setTime(page, "10:05");
+  expect(await countDeliveries(page)).toBe(2);
+
+  await getButton(getNotifications(page).first(), "Done").tap();
+  await expect.poll(() => listPendingRequests(page)).toEqual([]);
   await setTime(page, "12:00");
+
   expect(await countDeliveries(page)).toBe(2);
 });
 
@@ -71,9 +92,7 @@ test("a task's reminder uses the sound chosen for that task", async ({ page }) =
   await page.getByRole("button", { name: "Sound, Default" }).tap();
   await page.getByRole("radio", { name: "Harp" }).tap();
 
-  await expect
-    .poll(async () => (await readNotificationState(page)).pending[0]?.soundId)
-    .toBe("harp");
+  await expect.poll(async () => (await listPendingRequests(page))[0]?.soundId).toBe("harp");
 });
 
 test("choosing a sound loads its preview", async ({ page }) => {

@@ -1,6 +1,6 @@
 import { expect } from "./support/fixtures";
 import { getButton } from "./support/locators";
-import { readNotificationState } from "./support/notifications";
+import { listPendingRequests } from "./support/notifications";
 import {
   chooseRecipient,
   createUniqueEmail,
@@ -21,8 +21,10 @@ async function answerNotification(recipient: Participant, answer: "Accept" | "De
   await getButton(getNotification(recipient, "Alex sent you a task"), answer).tap();
 }
 
-async function listScheduledNotifications({ page }: Participant) {
-  return (await readNotificationState(page)).pending;
+async function blockSender({ page }: Participant) {
+  await page.getByText("Alex sent you a task").tap();
+  await getButton(page, "Block Alex").tap();
+  await getButton(page, "Block").tap();
 }
 
 test("a task delegated offline reaches the recipient once the connection returns", async ({
@@ -53,11 +55,17 @@ test("a declined task returns to the sender's Collected section", async ({ alex,
   await expect(alex.list.getRow(TITLE)).toContainText("Maya declined");
 });
 
-test("the sender sees a task accepted and then done", async ({ alex, maya }) => {
+test("the sender sees that a task was accepted", async ({ alex, maya }) => {
   await delegateTask(alex, TITLE, maya);
 
   await answerNotification(maya, "Accept");
+
   await expect(alex.list.getRow(TITLE)).toContainText("Accepted");
+});
+
+test("the sender sees that a task was finished", async ({ alex, maya }) => {
+  await delegateTask(alex, TITLE, maya);
+  await answerNotification(maya, "Accept");
 
   await maya.list.completeTask(TITLE);
   await expect(maya.list.getTitles("done")).toHaveText([TITLE]);
@@ -110,16 +118,17 @@ test("Remind notifies the recipient", async ({ alex, maya }) => {
   await expect(getNotification(maya, "Alex sent you a reminder")).toBeVisible();
 });
 
-test("blocking a sender declines their task and lists them until they are unblocked", async ({
-  alex,
-  maya,
-}) => {
+test("blocking a sender declines their task", async ({ alex, maya }) => {
   await delegateTask(alex, TITLE, maya);
-  await maya.page.getByText("Alex sent you a task").tap();
 
-  await getButton(maya.page, "Block Alex").tap();
-  await getButton(maya.page, "Block").tap();
+  await blockSender(maya);
+
   await expect(alex.list.getRow(TITLE)).toContainText("Maya declined");
+});
+
+test("a blocked sender can be unblocked in Settings", async ({ alex, maya }) => {
+  await delegateTask(alex, TITLE, maya);
+  await blockSender(maya);
 
   await openTab(maya.page, "Settings");
   await maya.page.getByRole("button", { name: "Maya Klein" }).tap();
@@ -175,12 +184,12 @@ test.describe("with a reminder at 10:00", () => {
   test("the reminder fires for the recipient and not for the sender", async ({ alex, maya }) => {
     await delegateTask(alex, TITLE, maya);
     await dismissNotification(maya, "Alex sent you a task");
-    await expect.poll(() => listScheduledNotifications(maya)).toHaveLength(1);
+    await expect.poll(() => listPendingRequests(maya.page)).toHaveLength(1);
 
     await maya.page.clock.setSystemTime("2027-01-08T10:00:00-05:00");
 
     await expect(getNotification(maya, "Reminder from Alex")).toContainText(TITLE);
-    await expect.poll(() => listScheduledNotifications(alex)).toEqual([]);
+    await expect.poll(() => listPendingRequests(alex.page)).toEqual([]);
   });
 });
 

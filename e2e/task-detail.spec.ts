@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expect, openApp, relaunchApp, test } from "./support/fixtures";
 import { ListPage } from "./support/list-page";
+import { VIEWPORTS } from "./support/viewports";
 
 const path = "/task/trip";
 const task = { id: "trip", title: "Plan the trip" };
@@ -56,13 +57,19 @@ test("a task with an open subtask is completed after a confirmation", async ({ p
   await expect(page.getByText("Completed “Plan the trip”")).toBeVisible();
 });
 
-test("deleting returns to the List, where Undo brings the task back", async ({ page }) => {
+test("deleting returns to the List", async ({ page }) => {
+  await openApp(page, { path, seed: { tasks: [task] } });
+  await page.getByRole("button", { name: "Delete task" }).tap();
+
+  await expect(page.getByRole("tab", { name: "List", selected: true })).toBeVisible();
+});
+
+test("Undo brings back a task that was deleted in Task detail", async ({ page }) => {
   await openApp(page, { path, seed: { tasks: [task] } });
   await page.getByRole("button", { name: "Delete task" }).tap();
   await page.getByRole("button", { name: "Undo" }).tap();
 
-  await expect(page.getByRole("tab", { name: "List", selected: true })).toBeVisible();
-  await expect(page.getByText("Plan the trip", { exact: true })).toBeVisible();
+  await expect(new ListPage(page).getTitles()).toHaveText(["Plan the trip"]);
 });
 
 const OVERLONG_SUBTASK = "Pack ".repeat(50);
@@ -90,7 +97,7 @@ test("Discard drops text that was too long to save", async ({ page }) => {
 });
 
 test("on a tablet, selecting another task asks about unsaved text", async ({ page }) => {
-  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.setViewportSize(VIEWPORTS.tablet);
   await openApp(page, { seed: { tasks: [task, { title: "Buy stamps" }] } });
   const list = new ListPage(page);
   await list.openDetail(task.title);

@@ -85,6 +85,9 @@ test("account and blocked people", async ({ page }) => {
 
   await getButton(page, "Delete account").tap();
   await captureState(page, "account-delete-confirmation");
+  await getButton(page.getByRole("alertdialog"), "Delete account").tap();
+  await page.getByText("Can’t reach Offhand").waitFor();
+  await captureState(page, "account-delete-failed");
   await getButton(page, "Cancel").tap();
 
   await getButton(page, "Blocked people").tap();

@@ -2,7 +2,11 @@ import { openApp, test } from "../support/fixtures";
 import { chooseImportFile } from "../support/import-page";
 import { captureState } from "../support/screenshot";
 
-declare const offhandRuntime: { database: { flushWrites: () => Promise<void> } };
+/** Defined by the preview's entry point. */
+declare const offhandRuntime: {
+  database: { flushWrites: () => Promise<void> };
+  adapters: { files: { shareFile: () => Promise<void> } };
+};
 
 const TODOIST_CSV = [
   "TYPE,CONTENT,DESCRIPTION",
@@ -15,6 +19,13 @@ test("export", async ({ page }) => {
   await openApp(page, { path: "/settings", scenario: "demo" });
   await page.getByRole("button", { name: "Export" }).tap();
   await captureState(page, "export");
+
+  await page.evaluate(() => {
+    offhandRuntime.adapters.files.shareFile = () => Promise.reject(new Error("ENOSPC"));
+  });
+  await page.getByRole("button", { name: /^Backup/ }).tap();
+  await page.getByRole("alert").waitFor();
+  await captureState(page, "export-error");
 });
 
 test("import", async ({ page }) => {

@@ -78,6 +78,14 @@ test("row gestures", async ({ page }) => {
   await captureState(page, "list-undo");
 });
 
+test("the daily tip", async ({ page }) => {
+  await openList(page, { scenario: "demo" });
+  await captureState(page, "list-tip");
+
+  await page.getByRole("button", { name: "Move overdue to today" }).tap();
+  await captureState(page, "list-tip-after-move");
+});
+
 test("150 tasks", async ({ page }) => {
   const list = await openListWithoutTip(page, { scenario: "large&active=150&archived=0" });
   await captureState(page, "list-150-tasks");

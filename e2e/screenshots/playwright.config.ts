@@ -1,24 +1,30 @@
 import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../../playwright.config";
-
-const VIEWPORTS = {
-  "320": { width: 320, height: 568 },
-  "390": { width: 390, height: 844 },
-  tablet: { width: 1180, height: 820 },
-  "tablet-portrait": { width: 820, height: 1180 },
-};
+import type { DeviceOptions } from "../support/fixtures";
+import { VIEWPORTS } from "../support/viewports";
 
 const COLOR_SCHEMES = ["light", "dark"] as const;
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   ...baseConfig,
   testDir: ".",
   testIgnore: [],
-  projects: Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
-    COLOR_SCHEMES.map((colorScheme) => ({
-      name: `${sizeName}-${colorScheme}`,
-      use: { viewport, colorScheme, deviceScaleFactor: 2 },
-    })),
-  ),
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  projects: [
+    ...Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
+      COLOR_SCHEMES.map((colorScheme) => ({
+        name: `${sizeName}-${colorScheme}`,
+        use: { viewport, colorScheme },
+      })),
+    ),
+    {
+      name: "320-light-large-text",
+      use: { viewport: VIEWPORTS["320"], colorScheme: "light", fontScale: 2 },
+    },
+    {
+      name: "390-dark-large-text",
+      use: { viewport: VIEWPORTS["390"], colorScheme: "dark", fontScale: 2 },
+    },
+  ],
 });

@@ -43,7 +43,7 @@ function buildSharedTask(
 
 async function captureDetail(page: Page, title: string, name: string) {
   await new ListPage(page).openDetail(title);
-  await page.getByTestId("sharing-card").evaluate((card) => card.scrollIntoView());
+  await page.getByTestId("sharing-card").scrollIntoViewIfNeeded();
   await captureState(page, name);
   if (await getButton(page, "Back").isVisible()) await getButton(page, "Back").tap();
 }
@@ -79,7 +79,7 @@ test("Inbox and incoming task", async ({ page }) => {
   await captureState(page, "sharing-block-confirmation");
 
   await page.goto("/incoming?shareId=unknown");
-  await page.getByText("no longer waiting").waitFor();
+  await page.getByText("Not in your Inbox").waitFor();
   await captureState(page, "sharing-incoming-missing");
 });
 

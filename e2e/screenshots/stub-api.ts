@@ -16,7 +16,7 @@ export const ALEX: Schemas["User"] = {
 type StubResponse = { status?: number; json?: unknown } | "pending";
 
 /** Responses by `METHOD /path`. A request without one fails as it does offline. */
-export type StubResponses = Record<string, StubResponse | undefined>;
+type StubResponses = Record<string, StubResponse | undefined>;
 
 export function buildError(
   status: number,

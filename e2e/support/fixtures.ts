@@ -8,8 +8,10 @@ export { expect };
 /** Friday, 09:41 in New York. The clock keeps running from here. */
 const START_TIME = new Date("2027-01-08T09:41:00-05:00");
 
+export type TaskSeed = { title: string } & Record<string, unknown>;
+
 export type Seed = {
-  tasks?: ({ title: string } & Record<string, unknown>)[];
+  tasks?: TaskSeed[];
   people?: Record<string, unknown>[];
 };
 
@@ -24,9 +26,16 @@ export type OpenAppOptions = {
 /** Defined by the preview's entry point. */
 declare const offhandRuntime: { flushPendingWrites: () => Promise<void> };
 
+export type DeviceOptions = {
+  /** The system's text size, where 2 is 200%. */
+  fontScale: number | undefined;
+};
+
 type Fixtures = {
   /** Uncaught exceptions of every page. The test fails unless this is empty when it ends. */
   pageErrors: Error[];
+  /** Gives a browser context the test's clock, API address and text size. */
+  prepareContext: (context: BrowserContext) => Promise<void>;
   /** Creates a page with its own storage and clock, as on a second phone. */
   createDevicePage: () => Promise<Page>;
 };
@@ -47,29 +56,34 @@ async function installClock(context: BrowserContext): Promise<void> {
   `);
 }
 
-async function prepareContext(context: BrowserContext, pageErrors: Error[]): Promise<void> {
-  context.on("weberror", (webError) => pageErrors.push(webError.error()));
-  await installClock(context);
-  await context.addInitScript((url) => Object.assign(globalThis, { offhandApiUrl: url }), API_URL);
-}
-
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<DeviceOptions & Fixtures>({
+  fontScale: [undefined, { option: true }],
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   pageErrors: async ({}, provide) => {
     const pageErrors: Error[] = [];
     await provide(pageErrors);
     expect(pageErrors.map((error) => error.stack || error.message)).toEqual([]);
   },
-  context: async ({ context, pageErrors }, provide) => {
-    await prepareContext(context, pageErrors);
+  prepareContext: async ({ fontScale, pageErrors }, provide) => {
+    await provide(async (context) => {
+      context.on("weberror", (webError) => pageErrors.push(webError.error()));
+      await installClock(context);
+      await context.addInitScript((globals) => Object.assign(globalThis, globals), {
+        offhandApiUrl: API_URL,
+        offhandFontScale: fontScale,
+      });
+    });
+  },
+  context: async ({ context, prepareContext }, provide) => {
+    await prepareContext(context);
     await provide(context);
   },
-  createDevicePage: async ({ browser, pageErrors }, provide) => {
+  createDevicePage: async ({ browser, prepareContext }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      await prepareContext(context, pageErrors);
+      await prepareContext(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

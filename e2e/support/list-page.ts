@@ -1,23 +1,20 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { expect, openApp, type OpenAppOptions } from "./fixtures";
+import { type Box, getBox } from "./locators";
 import { type ActiveTouch, getCenter, startPan, startTouch } from "./touch";
 
-export type Section = "collected" | "processed" | "delegated" | "done";
-export type SwipeActionLabel = "Done" | "Defer" | "Schedule" | "Delegate";
+type Section = "collected" | "processed" | "delegated" | "done";
+type SwipeActionLabel = "Done" | "Defer" | "Schedule" | "Delegate";
 
 const EDGE_MARGIN_PX = 30;
 /** A dragged row starts to follow the finger only past Chromium's touch slop. */
 const DRAG_ACTIVATION_PX = 16;
 
-type Box = { x: number; y: number; width: number; height: number };
-
 /** Returns the bounds of `locator` once it has stopped moving and nothing covers it. */
 async function getSettledBox(locator: Locator): Promise<Box> {
   await locator.hover({ trial: true });
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} has no bounding box.`);
-  return box;
+  return getBox(locator);
 }
 
 /** Operates the List by touch. The `start…` methods leave the finger down. */

@@ -34,6 +34,10 @@ export function readNotificationState(page: Page): Promise<FakeNotificationState
   });
 }
 
+export async function listPendingRequests(page: Page): Promise<FakeNotificationState["pending"]> {
+  return (await readNotificationState(page)).pending;
+}
+
 /** Changes permissions as the system settings would, and returns to the app. */
 export async function setNotificationState(
   page: Page,

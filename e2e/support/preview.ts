@@ -1,6 +1,7 @@
 import type { BrowserContextOptions } from "@playwright/test";
 
 import { PREVIEW_PORT, PREVIEW_URL } from "./environment";
+import { VIEWPORTS } from "./viewports";
 
 /** Arguments of `serve` for the output of `npm run build:preview`. */
 export const SERVE_ARGUMENTS = [
@@ -14,7 +15,7 @@ export const SERVE_ARGUMENTS = [
 
 export const PHONE_CONTEXT_OPTIONS = {
   baseURL: PREVIEW_URL,
-  viewport: { width: 390, height: 844 },
+  viewport: VIEWPORTS["390"],
   hasTouch: true,
   isMobile: true,
   locale: "en-US",

@@ -1,5 +1,7 @@
 import type { CDPSession, Locator, Page } from "@playwright/test";
 
+import { getBox } from "./locators";
+
 const STEP_DISTANCE_PX = 12;
 // Exceeds the 15 px within which Chromium suppresses move events.
 const PAN_START_DISTANCE_PX = 20;
@@ -22,8 +24,7 @@ export type ActiveTouch = {
 /** Returns the center of `locator` once it is visible and has stopped moving. */
 export async function getCenter(locator: Locator): Promise<Point> {
   await locator.scrollIntoViewIfNeeded();
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} has no bounding box.`);
+  const box = await getBox(locator);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 

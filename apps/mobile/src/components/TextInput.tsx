@@ -28,8 +28,6 @@ export function TextInput({
   const { lineHeight, ...font } = typography[variant];
   return (
     <NativeTextInput
-      // react-native-web reads only this older form of `submitBehavior`.
-      blurOnSubmit={props.submitBehavior && props.submitBehavior === "blurAndSubmit"}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}

@@ -6,13 +6,12 @@ import { startTouch } from "../support/touch";
 /** Defined by the preview's entry point. */
 declare const offhandRuntime: {
   tasks: { loadArchive: () => Promise<void> };
-  statistics: { store: { setState: (state: object) => void } };
 };
 
 const LONG_TITLE =
   "Write to the housing association about the leaking skylight above the stairs and ask for a date";
 
-function createArchivedTask(title: string, localTime: string, fields: object = {}) {
+function buildArchivedTask(title: string, localTime: string, fields: object = {}) {
   const completedAt = new Date(`${localTime}-05:00`).toISOString();
   return { title, state: "archived", completedAt, ...fields };
 }
@@ -22,46 +21,24 @@ const DAILY = { occurrenceOf: { taskId: "stretch", freq: "daily", interval: 1, w
 const HISTORY_SEED: Seed = {
   people: [{ id: "maya", displayName: "Maya Kim" }],
   tasks: [
-    createArchivedTask("Morning stretch", "2027-01-08T07:10", DAILY),
-    createArchivedTask("Take out recycling", "2027-01-08T06:52"),
-    createArchivedTask("Print the tickets", "2027-01-07T20:15", { delegateId: "maya" }),
-    createArchivedTask("Submit expenses", "2027-01-07T16:40", {
+    buildArchivedTask("Morning stretch", "2027-01-08T07:10", DAILY),
+    buildArchivedTask("Take out recycling", "2027-01-08T06:52"),
+    buildArchivedTask("Print the tickets", "2027-01-07T20:15", { delegateId: "maya" }),
+    buildArchivedTask("Submit expenses", "2027-01-07T16:40", {
       note: "Receipts are in the blue folder, with the train tickets from Lisbon.",
       subtasks: [{ title: "Scan the receipts", done: true }, { title: "Ask about the taxi" }],
     }),
-    createArchivedTask("Morning stretch", "2027-01-07T07:04", DAILY),
-    createArchivedTask("Fix the bike light", "2027-01-06T18:30"),
-    createArchivedTask(LONG_TITLE, "2027-01-06T13:12"),
-    createArchivedTask("Back up the laptop", "2027-01-06T09:48"),
-    createArchivedTask("Morning stretch", "2027-01-06T07:20", DAILY),
-    createArchivedTask("Buy concert tickets", "2026-12-30T12:05"),
+    buildArchivedTask("Morning stretch", "2027-01-07T07:04", DAILY),
+    buildArchivedTask("Fix the bike light", "2027-01-06T18:30"),
+    buildArchivedTask(LONG_TITLE, "2027-01-06T13:12"),
+    buildArchivedTask("Back up the laptop", "2027-01-06T09:48"),
+    buildArchivedTask("Morning stretch", "2027-01-06T07:20", DAILY),
+    buildArchivedTask("Buy concert tickets", "2026-12-30T12:05"),
   ],
 };
 
-test("Statistics with completions, and the List's tip", async ({ page }) => {
-  await openApp(page, { path: "/statistics", scenario: "demo" });
-  await captureState(page, "statistics-7-days");
-  await page.getByRole("button", { name: /^Tuesday/ }).tap();
-  await captureState(page, "statistics-selected-bar");
-  await page.getByRole("radio", { name: "30 days" }).tap();
-  await captureState(page, "statistics-30-days");
-  await page.getByRole("button", { name: /December 29/ }).tap();
-  await page.getByTestId("tip-card").scrollIntoViewIfNeeded();
-  await captureState(page, "statistics-30-days-selected-bar");
-  await page.evaluate(() => offhandRuntime.statistics.store.setState({ hasRebuildFailed: true }));
-  await page.getByRole("alert").scrollIntoViewIfNeeded();
-  await captureState(page, "statistics-rebuild-failed");
-
-  await openTab(page, "List");
-  await captureState(page, "tip-with-overdue");
-  await page.getByRole("button", { name: "Move overdue to today" }).tap();
-  await captureState(page, "tip-after-move");
-});
-
-test("empty Statistics and History", async ({ page }) => {
-  await openApp(page, { path: "/statistics" });
-  await captureState(page, "statistics-empty");
-  await openTab(page, "History");
+test("empty History", async ({ page }) => {
+  await openApp(page, { path: "/history" });
   await expect(page.getByText("No history yet")).toBeVisible();
   await captureState(page, "history-empty");
 });
@@ -102,18 +79,4 @@ test("History while the archive loads and after that fails", async ({ page }) =>
   await captureState(page, "history-loading");
   await failLoading.evaluate((callback) => callback());
   await captureState(page, "history-error");
-});
-
-test("Settings, the gesture guide and About", async ({ page }) => {
-  await openApp(page, { path: "/settings" });
-  await captureState(page, "settings");
-  await page.getByRole("button", { name: "Gestures" }).tap();
-  await captureState(page, "settings-gestures");
-  await page.getByText("Swipe left to delete").scrollIntoViewIfNeeded();
-  await captureState(page, "settings-gestures-swipes");
-  await page.getByText("Clear, beside Done").scrollIntoViewIfNeeded();
-  await captureState(page, "settings-gestures-taps");
-  await page.getByRole("button", { name: "Back" }).tap();
-  await page.getByRole("button", { name: "About" }).tap();
-  await captureState(page, "settings-about");
 });
