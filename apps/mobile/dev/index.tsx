@@ -9,6 +9,7 @@ import { cacheSuccess } from "@/lib/cache-success";
 import { MANIFEST_KEY } from "@/lib/storage/manifest";
 import { createAppRuntime, type AppRuntime } from "@/runtime/app-runtime";
 import type { PlatformAdapters } from "@/runtime/platform-adapters";
+import { SystemThemeProvider } from "@/theme";
 
 import { browserFiles } from "./fakes/browser-files";
 import { createBrowserStorage } from "./fakes/browser-storage";
@@ -50,10 +51,10 @@ enableTouchScrolling();
 
 function PreviewApp(): ReactElement {
   return (
-    <>
+    <SystemThemeProvider>
       <AppRoot loadRuntime={loadRuntime} adapters={adapters} />
       <NotificationOverlay notifications={adapters.notifications} />
-    </>
+    </SystemThemeProvider>
   );
 }
 

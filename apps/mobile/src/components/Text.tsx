@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import {
   type ColorName,
+  createThemedStyles,
   type FontWeight,
   fontFamilies,
   getMaxFontScale,
   type TextVariant,
   typography,
-  useTheme,
 } from "@/theme";
 
 type TextProps = NativeTextProps & {
@@ -27,13 +27,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && { textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}
@@ -41,3 +42,9 @@ export function Text({
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle } from "react";
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useImperativeHandle,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -26,16 +34,33 @@ type SwipeRowProps = {
   children: ReactNode;
 };
 
-/** A row that slides sideways to reveal actions. Its panes are mounted only while it is displaced. */
-export function SwipeRow({
+const ContentContext = createContext<ReactNode>(null);
+
+/**
+ * A row that slides sideways to reveal actions. `GestureDetector` updates its native handler on every
+ * render, so `children` bypass it through a context.
+ */
+export function SwipeRow({ children, ...frameProps }: SwipeRowProps): ReactElement {
+  return (
+    <ContentContext value={children}>
+      <SwipeFrame {...frameProps} />
+    </ContentContext>
+  );
+}
+
+function SwipeContent(): ReactNode {
+  return use(ContentContext);
+}
+
+/** Its panes are mounted only while it is displaced. */
+const SwipeFrame = memo(function SwipeFrame({
   ref,
   group,
   leftSwipe,
   rightSwipe,
   isEnabled = true,
   testID,
-  children,
-}: SwipeRowProps): ReactElement {
+}: Omit<SwipeRowProps, "children">): ReactElement {
   const styles = useStyles();
   const { gesture, offset, rowWidth, stage, visibleSwipes, closeRow, previewRightMenu } =
     useSwipeGesture({ left: leftSwipe, right: rightSwipe }, group, isEnabled);
@@ -57,7 +82,7 @@ export function SwipeRow({
           <SwipePane direction="right" swipe={visibleSwipes.right} {...paneProps} />
         )}
         <Animated.View style={[styles.content, contentStyle]}>
-          {children}
+          <SwipeContent />
           {visibleSwipes && (
             <Pressable
               aria-label="Close actions"
@@ -69,7 +94,7 @@ export function SwipeRow({
       </View>
     </GestureDetector>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: { overflow: "hidden" },

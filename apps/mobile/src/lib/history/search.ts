@@ -4,35 +4,22 @@ import type { HistoryEntry } from "./entries";
 
 const EXCERPT_WORD_COUNT = 12;
 
-/** Keeps the entries whose title or note contains each of `terms`, in any order. */
+/**
+ * Keeps the entries whose title or note contains each of `terms`, in any order. After `minCount`
+ * matches it stops at the end of that day, so that the day's count is still complete.
+ */
 export function searchEntries(
   entries: readonly HistoryEntry[],
   terms: readonly string[],
+  minCount = Infinity,
 ): readonly HistoryEntry[] {
-  let matches = entries;
-  for (const term of terms) matches = matches.filter((entry) => entry.searchText.includes(term));
+  if (terms.length === 0) return entries;
+  const matches: HistoryEntry[] = [];
+  for (const entry of entries) {
+    if (matches.length >= minCount && entry.date !== matches.at(-1)?.date) break;
+    if (includesAllTerms(entry.searchText, terms)) matches.push(entry);
+  }
   return matches;
-}
-
-/**
- * Returns `searchEntries` for `entries`, with the results of the query's prefixes cached. A typed
- * character then scans only the previous matches for the last term, and a deleted one scans nothing.
- */
-export function createIncrementalSearch(
-  entries: readonly HistoryEntry[],
-): (terms: readonly string[]) => readonly HistoryEntry[] {
-  let prefixResults: { query: string; matches: readonly HistoryEntry[] }[] = [];
-  return (terms) => {
-    const query = terms.join(" ");
-    prefixResults = prefixResults.filter((result) => query.startsWith(result.query));
-    const closestResult = prefixResults.at(-1);
-    if (closestResult?.query === query) return closestResult.matches;
-    const matchedTerms = closestResult?.query.split(" ") ?? [];
-    const newTerms = terms.filter((term) => !matchedTerms.includes(term));
-    const matches = searchEntries(closestResult?.matches ?? entries, newTerms);
-    prefixResults.push({ query, matches });
-    return matches;
-  };
 }
 
 /** Returns the part of the note that explains a match, or `null` if the title explains it. */
@@ -48,4 +35,8 @@ export function getNoteExcerpt({ title, note }: Task, terms: readonly string[]):
   const prefix = startIndex > 0 ? "…" : "";
   const suffix = endIndex < words.length ? "…" : "";
   return prefix + words.slice(startIndex, endIndex).join(" ") + suffix;
+}
+
+function includesAllTerms(searchText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => searchText.includes(term));
 }

@@ -6,6 +6,7 @@ import { IconCircle } from "@/components/IconCircle";
 import { Pressable } from "@/components/Pressable";
 import { createDeleteSwipe, type SwipeGroup, SwipeRow } from "@/components/SwipeRow";
 import { Text } from "@/components/Text";
+import { useStableCallback } from "@/components/use-stable-callback";
 import type { HistoryEntry } from "@/lib/history/entries";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
@@ -44,17 +45,15 @@ export const HistoryRow = memo(function HistoryRow({
     command(id);
   }
 
+  const deleteEntry = useStableCallback(() => runCommand(deleteTask));
+
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === "restore") runCommand(restoreTask);
     if (nativeEvent.actionName === "delete") runCommand(deleteTask);
   }
 
   return (
-    <SwipeRow
-      group={swipeGroup}
-      leftSwipe={createDeleteSwipe(() => runCommand(deleteTask))}
-      testID="history-row"
-    >
+    <SwipeRow group={swipeGroup} leftSwipe={createDeleteSwipe(deleteEntry)} testID="history-row">
       <View style={styles.row}>
         <Pressable
           accessibilityActions={ACCESSIBILITY_ACTIONS}

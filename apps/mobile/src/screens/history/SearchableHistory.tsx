@@ -1,5 +1,5 @@
 import { useScrollToTop } from "expo-router";
-import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import {
   type FlatList,
   Keyboard,
@@ -13,29 +13,31 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
 import { useSwipeGroup } from "@/components/SwipeRow";
 import { getDayStartingAt, type HistoryEntry } from "@/lib/history/entries";
-import { createIncrementalSearch, getNoteExcerpt } from "@/lib/history/search";
+import { getNoteExcerpt, searchEntries } from "@/lib/history/search";
 import { sizes, spacing, transitions } from "@/theme";
 
 import { ArchivedTaskDialog } from "./ArchivedTaskDialog";
 import { DayHeading } from "./DayHeading";
+import { sliceFirstScreen } from "./first-screen";
 import { HistoryRow } from "./HistoryRow";
 import { createSearchState } from "./search-state";
 
-/** The height of the title, the search field and one day heading. */
-const MIN_FIRST_ROW_OFFSET = 150;
+/** The least height of the title, the search field and either the tab bar or the safe area. */
+const MIN_CHROME_HEIGHT_PT = 156;
 const UNDO_BAR_CLEARANCE = 88;
 
 export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[] }): ReactElement {
   const listRef = useRef<FlatList<HistoryEntry>>(null);
   useScrollToTop(listRef);
   const swipeGroup = useSwipeGroup();
-  const windowHeight = useWindowDimensions().height;
-  const screenRowCount = Math.ceil((windowHeight - MIN_FIRST_ROW_OFFSET) / sizes.listRowHeight);
+  const listHeight = useWindowDimensions().height - MIN_CHROME_HEIGHT_PT;
   const [{ query, terms, getRowKey }, setSearchState] = useState(() => createSearchState(""));
   const [isTyping, setIsTyping] = useState(false);
   const [openedEntry, setOpenedEntry] = useState<HistoryEntry | null>(null);
-  const findMatches = useMemo(() => createIncrementalSearch(entries), [entries]);
-  const matches = findMatches(terms);
+  // Until the user scrolls, a keystroke neither finds nor renders rows below the screen.
+  const minMatchCount = isTyping ? listHeight / sizes.listRowHeight : Infinity;
+  const matches = searchEntries(entries, terms, minMatchCount);
+  const firstScreen = sliceFirstScreen(matches, listHeight);
 
   function startTyping(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -79,9 +81,8 @@ export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[
       />
       <Animated.FlatList
         contentContainerStyle={styles.content}
-        // Until the user scrolls, a keystroke renders no rows below the screen.
-        data={isTyping ? matches.slice(0, screenRowCount) : matches}
-        initialNumToRender={screenRowCount}
+        data={isTyping ? firstScreen : matches}
+        initialNumToRender={firstScreen.length}
         itemLayoutAnimation={isTyping ? undefined : transitions.layout}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getRowKey}

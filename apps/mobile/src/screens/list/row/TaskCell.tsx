@@ -1,6 +1,7 @@
-import { type ReactElement, useCallback, useEffect, useRef } from "react";
+import type { ReactElement } from "react";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
+import { useStableCallback } from "@/components/use-stable-callback";
 import type { Task } from "@/lib/tasks/model";
 
 import { TaskRow } from "./TaskRow";
@@ -10,12 +11,6 @@ import { TaskRow } from "./TaskRow";
  * or a removal from re-rendering all the rows below it.
  */
 export function TaskCell({ task }: { task: Task }): ReactElement {
-  const startDrag = useReorderableDrag();
-  const startDragRef = useRef(startDrag);
-  useEffect(() => {
-    startDragRef.current = startDrag;
-  }, [startDrag]);
-  const startLatestDrag = useCallback(() => startDragRef.current(), []);
-
-  return <TaskRow onStartDrag={startLatestDrag} task={task} />;
+  const startDrag = useStableCallback(useReorderableDrag());
+  return <TaskRow onStartDrag={startDrag} task={task} />;
 }

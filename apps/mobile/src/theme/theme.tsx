@@ -1,3 +1,4 @@
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 
 import { type Colors, darkColors, lightColors } from "./colors";
@@ -7,8 +8,16 @@ export type Theme = { colorScheme: "light" | "dark"; colors: Colors };
 const lightTheme: Theme = { colorScheme: "light", colors: lightColors };
 const darkTheme: Theme = { colorScheme: "dark", colors: darkColors };
 
+const ThemeContext = createContext(lightTheme);
+
+/** Subscribes to the system's color scheme once, instead of once for every text and icon. */
+export function SystemThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /**
