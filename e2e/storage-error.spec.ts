@@ -49,7 +49,7 @@ test("data from a newer version asks for an update", async ({ page }) => {
 });
 
 test("a failed write shows a banner until the change is saved", async ({ page }) => {
-  const banner = page.getByText("Your latest changes aren’t saved yet");
+  const banner = page.getByText("Not saved yet");
   await openApp(page, { path: "/task/stamps", seed });
   const restoreStorageWrites = await failStorageWrites(page);
   await page.getByRole("textbox", { name: "Note" }).fill("Ten of them");

@@ -20,7 +20,6 @@ import { createPreviewSharingAdapters } from "./fakes/preview-sharing-adapters";
 import { createPreviewSyncStore } from "./fakes/preview-sync-store";
 import { NotificationOverlay } from "./NotificationOverlay";
 import { seedScenario } from "./scenarios/seed-scenario";
-import { enableTouchScrolling } from "./touch-scrolling";
 
 declare global {
   /** For the browser console, end-to-end tests and benchmarks. */
@@ -39,15 +38,20 @@ const adapters = {
 
 const launchParameters = new URLSearchParams(location.search);
 
+async function isStorageEmpty(): Promise<boolean> {
+  const [manifestEntry] = await adapters.storage.multiGet([MANIFEST_KEY]);
+  return manifestEntry?.[1] === null;
+}
+
 const loadRuntime = cacheSuccess(async () => {
-  const isFirstLaunch = (await adapters.storage.multiGet([MANIFEST_KEY]))[0]?.[1] === null;
-  const runtime = await createAppRuntime(adapters);
+  const [isFirstLaunch, runtime] = await Promise.all([
+    isStorageEmpty(),
+    createAppRuntime(adapters),
+  ]);
   if (isFirstLaunch) await seedScenario(runtime, launchParameters);
   globalThis.offhandRuntime = runtime;
   return runtime;
 });
-
-enableTouchScrolling();
 
 function PreviewApp(): ReactElement {
   return (

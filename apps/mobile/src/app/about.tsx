@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { AboutScreen } from "@/screens/settings/AboutScreen";
-
-export default function AboutRoute(): ReactElement {
-  return <AboutScreen />;
-}
+export { AboutScreen as default } from "@/screens/settings/AboutScreen";

@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { GestureGuideScreen } from "@/screens/settings/gestures/GestureGuideScreen";
-
-export default function GestureGuideRoute(): ReactElement {
-  return <GestureGuideScreen />;
-}
+export { GestureGuideScreen as default } from "@/screens/settings/gestures/GestureGuideScreen";

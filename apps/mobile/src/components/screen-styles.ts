@@ -6,6 +6,7 @@ import { sizes, spacing } from "@/theme";
 export const screenStyles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: sizes.columnWidth, alignSelf: "center" },
+  tabletListPane: { width: "42%", minWidth: 360, maxWidth: 440 },
   cardStack: {
     flexGrow: 1,
     gap: spacing.md,

@@ -45,7 +45,7 @@ export async function createAppRuntime(adapters: PlatformAdapters): Promise<AppR
   const stopFunctions = [
     startClock(core.clock),
     // Sharing starts before reminders, whose queued actions need the handlers that it registers.
-    ...[statistics, tips, widgets, sync, sharing, reminders].map((feature) => feature.start()),
+    ...[statistics, widgets, sync, sharing, reminders].map((feature) => feature.start()),
     core.database.stopRetrying,
   ];
 

@@ -11,6 +11,10 @@ export const sizes = {
   listRowHeight: 56,
   cardRowHeight: 50,
   stateIcon: 32,
+  /** From a list row's leading edge to its title: the margin, the state icon and a gap. */
+  titleInset: 64,
+  /** The height at the bottom of a list that the Undo bar can cover. */
+  undoBarClearance: 72,
   separator: 1,
   columnWidth: 640,
   railWidth: 88,

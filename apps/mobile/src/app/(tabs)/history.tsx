@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { HistoryScreen } from "@/screens/history/HistoryScreen";
-
-export default function HistoryRoute(): ReactElement {
-  return <HistoryScreen />;
-}
+export { HistoryScreen as default } from "@/screens/history/HistoryScreen";

@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { SettingsScreen } from "@/screens/settings/SettingsScreen";
-
-export default function SettingsRoute(): ReactElement {
-  return <SettingsScreen />;
-}
+export { SettingsScreen as default } from "@/screens/settings/SettingsScreen";

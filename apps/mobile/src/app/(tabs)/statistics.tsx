@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { StatisticsScreen } from "@/screens/statistics/StatisticsScreen";
-
-export default function StatisticsRoute(): ReactElement {
-  return <StatisticsScreen />;
-}
+export { StatisticsScreen as default } from "@/screens/statistics/StatisticsScreen";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
-import type { AppCore, Feature } from "../core";
+import type { AppCore } from "../core";
 import { localDateSchema } from "../dates/schemas";
 import { openPersistedStore } from "../storage/persisted-store";
 import { TIPS, type Tip } from "./tip-catalog";
@@ -18,7 +18,7 @@ const tipsStateSchema = z.object({
 export type TipsState = z.infer<typeof tipsStateSchema>;
 
 /** Only screens call these functions, so a background launch uses up no tip. */
-export type Tips = Feature & {
+export type Tips = {
   store: StoreApi<TipsState>;
   /** Moves to the next tip, unless one was already shown today. */
   rotateTip(): void;
@@ -56,7 +56,7 @@ export async function openTips({ database, clock, settings, tasks }: AppCore): P
     if (store.getState().isCardVisible) store.setState({ isCardVisible: false });
   }
 
-  return { store, rotateTip, refreshCard, dismissCard, start: () => () => undefined };
+  return { store, rotateTip, refreshCard, dismissCard };
 }
 
 export function selectTip({ tipIndex }: TipsState): Tip {

@@ -29,8 +29,20 @@ export function ArchivedTaskDialog({ entry, onClose }: ArchivedTaskDialogProps):
     command(id);
   }
 
+  const footer = (
+    <>
+      <Button icon="arrow-undo-outline" label="Restore" onPress={() => runCommand(restoreTask)} />
+      <Button
+        color="error"
+        label="Delete permanently"
+        onPress={() => runCommand(deleteTask)}
+        variant="text"
+      />
+    </>
+  );
+
   return (
-    <Dialog label={title} onDismiss={onClose}>
+    <Dialog footer={footer} label={title} onDismiss={onClose}>
       <View style={styles.header}>
         <View style={styles.headerTexts}>
           <Text role="heading" selectable variant="sheetTitle">
@@ -54,13 +66,6 @@ export function ArchivedTaskDialog({ entry, onClose }: ArchivedTaskDialogProps):
           ))}
         </Card>
       )}
-      <Button icon="arrow-undo-outline" label="Restore" onPress={() => runCommand(restoreTask)} />
-      <Button
-        color="error"
-        label="Delete permanently"
-        onPress={() => runCommand(deleteTask)}
-        variant="text"
-      />
     </Dialog>
   );
 }

@@ -1,15 +1,17 @@
 import { memo, type ReactElement } from "react";
-import { type AccessibilityActionEvent, Keyboard, View } from "react-native";
+import { type AccessibilityActionEvent, Keyboard, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
+import { MetadataIcon } from "@/components/MetadataIcon";
 import { Pressable } from "@/components/Pressable";
+import { RowSeparator } from "@/components/RowSeparator";
 import { createDeleteSwipe, type SwipeGroup, SwipeRow } from "@/components/SwipeRow";
 import { Text } from "@/components/Text";
 import { useStableCallback } from "@/components/use-stable-callback";
 import type { HistoryEntry } from "@/lib/history/entries";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
-import { createThemedStyles, sizes, spacing, useIsLargeText } from "@/theme";
+import { sizes, spacing, useIsLargeText } from "@/theme";
 
 import { useEntryLabels } from "./use-entry-labels";
 
@@ -33,7 +35,6 @@ export const HistoryRow = memo(function HistoryRow({
   swipeGroup,
   onOpen,
 }: HistoryRowProps): ReactElement {
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { deleteTask, restoreTask } = useTaskCommands();
   const { id, title } = entry.task;
@@ -65,12 +66,12 @@ export const HistoryRow = memo(function HistoryRow({
           <IconCircle icon="checkmark" />
           <View style={styles.texts}>
             <Text numberOfLines={2}>{title}</Text>
-            <Text color="textSecondary" numberOfLines={isLargeText ? 2 : 1} variant="metadata">
+            <Text color="textSecondary" numberOfLines={isLargeText ? 3 : 1} variant="metadata">
               {time}
               {repeat && (
                 <>
                   {" · "}
-                  <Icon color="textSecondary" name="repeat-outline" size={13} />
+                  <MetadataIcon name="repeat" />
                   &nbsp;{repeat}
                 </>
               )}
@@ -92,13 +93,13 @@ export const HistoryRow = memo(function HistoryRow({
             </Text>
           )}
         </Pressable>
-        {hasSeparator && <View style={styles.separator} />}
+        {hasSeparator && <RowSeparator />}
       </View>
     </SwipeRow>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row", minHeight: sizes.listRowHeight },
   summary: {
     flex: 1,
@@ -114,12 +115,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingStart: spacing.md,
     paddingEnd: sizes.listMargin,
   },
-  separator: {
-    position: "absolute",
-    start: sizes.listMargin + sizes.stateIcon + spacing.md,
-    end: 0,
-    bottom: 0,
-    height: sizes.separator,
-    backgroundColor: colors.separator,
-  },
-}));
+});

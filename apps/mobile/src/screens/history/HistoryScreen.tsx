@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
+import { ScrollableEmptyState } from "@/components/ScrollableEmptyState";
 import { TabScreen } from "@/components/TabScreen";
 import { createHistory } from "@/lib/history/history";
 import { useRuntime } from "@/runtime/runtime-context";
 import { ExportCopyButton } from "@/screens/shell/ExportCopyButton";
 
-import { HistoryMessage } from "./HistoryMessage";
 import { HistorySkeleton } from "./HistorySkeleton";
 import { SearchableHistory } from "./SearchableHistory";
 
@@ -23,14 +23,14 @@ export function HistoryScreen(): ReactElement {
       {status === "loading" && <HistorySkeleton />}
       {status === "loaded" && entries.length > 0 && <SearchableHistory entries={entries} />}
       {status === "loaded" && entries.length === 0 && (
-        <HistoryMessage
+        <ScrollableEmptyState
           icon="time-outline"
           message="Pull up at the end of your list to clear done tasks. They are kept here."
           title="No history yet"
         />
       )}
       {status === "failed" && (
-        <HistoryMessage
+        <ScrollableEmptyState
           icon="alert-circle-outline"
           message="Nothing was changed or deleted, and your list still works."
           title="History couldn’t be read"
@@ -38,7 +38,7 @@ export function HistoryScreen(): ReactElement {
         >
           <Button label="Try again" onPress={history.loadEntries} />
           <ExportCopyButton adapters={runtime.adapters} />
-        </HistoryMessage>
+        </ScrollableEmptyState>
       )}
     </TabScreen>
   );

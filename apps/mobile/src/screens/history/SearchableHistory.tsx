@@ -24,7 +24,6 @@ import { createSearchState } from "./search-state";
 
 /** The least height of the title, the search field and either the tab bar or the safe area. */
 const MIN_CHROME_HEIGHT_PT = 156;
-const UNDO_BAR_CLEARANCE = 88;
 
 export function SearchableHistory({ entries }: { entries: readonly HistoryEntry[] }): ReactElement {
   const listRef = useRef<FlatList<HistoryEntry>>(null);
@@ -114,5 +113,5 @@ function NoMatches(): ReactElement {
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: sizes.listMargin, marginBottom: spacing.xs },
-  content: { flexGrow: 1, paddingBottom: UNDO_BAR_CLEARANCE },
+  content: { flexGrow: 1, paddingBottom: sizes.undoBarClearance },
 });

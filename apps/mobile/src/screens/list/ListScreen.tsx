@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { Screen } from "@/components/Screen";
+import { screenStyles } from "@/components/screen-styles";
 import { useSwipeGroup } from "@/components/SwipeRow";
 import { useRuntime } from "@/runtime/runtime-context";
 import { useIsTablet } from "@/theme";
@@ -33,7 +34,7 @@ export function ListScreen(): ReactElement {
   return (
     <ListContext value={context}>
       <View style={styles.panes}>
-        <View style={isTablet ? styles.tabletList : styles.phoneList}>
+        <View style={isTablet ? screenStyles.tabletListPane : screenStyles.fill}>
           <Screen backgroundColor="surface">
             <DayHeader />
             <TaskList />
@@ -47,6 +48,4 @@ export function ListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
-  phoneList: { flex: 1 },
-  tabletList: { width: "42%", minWidth: 360, maxWidth: 440 },
 });

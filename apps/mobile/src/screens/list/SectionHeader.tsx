@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Badge } from "@/components/Badge";
+import { formatCount } from "@/components/format-count";
 import { Icon } from "@/components/Icon";
 import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
-import { pluralizeNoun } from "@/components/format-count";
 import { useRuntime } from "@/runtime/runtime-context";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
@@ -50,7 +50,7 @@ export function SectionHeader({
     <View style={styles.header} testID={`${section}-header`}>
       <Pressable
         aria-expanded={!isCollapsed}
-        aria-label={`${title}, ${count} ${pluralizeNoun(count, "task")}`}
+        aria-label={`${title}, ${formatCount(count, "task")}`}
         onPress={() => setSectionCollapsed(settings, section, !isCollapsed)}
         style={styles.toggle}
       >

@@ -6,13 +6,13 @@ import { useStore } from "zustand";
 
 import { useRuntime } from "@/runtime/runtime-context";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
+import { sizes } from "@/theme";
 
 import { EmptyList } from "./EmptyList";
 import { EntryField } from "./entry/EntryField";
 import { useKeyboardAvoidance } from "./entry/use-keyboard-avoidance";
 import { useListContext, useListState } from "./list-context";
 import { buildListItems, groupBySection, isTaskItem, type ListItem } from "./list-items";
-import { UNDO_BAR_CLEARANCE_PT } from "./list-layout";
 import { ListHeader } from "./ListHeader";
 import type { PullAction } from "./pull/pull";
 import { PullIndicator } from "./pull/PullIndicator";
@@ -103,7 +103,7 @@ export function TaskList(): ReactElement {
           overScrollMode="never"
           contentContainerStyle={{
             flexGrow: items.length === 0 ? 1 : 0,
-            paddingBottom: UNDO_BAR_CLEARANCE_PT + keyboardHeight,
+            paddingBottom: sizes.undoBarClearance + keyboardHeight,
           }}
           // The initial items never unmount, so the entry field keeps its focus as a run pushes it down.
           initialNumToRender={Math.max(INITIAL_ITEM_COUNT, entryIndex + 1)}

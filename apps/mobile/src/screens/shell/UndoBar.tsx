@@ -1,17 +1,13 @@
-import { useSegments } from "expo-router";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 
 import { Snackbar } from "@/components/Snackbar";
 import { subscribeToBackground } from "@/lib/app-state";
 import { useRuntime } from "@/runtime/runtime-context";
-import { sizes, spacing, useIsTablet } from "@/theme";
 
 import { describeUndoOffer } from "./describe-undo-offer";
-import { TAB_BAR_HEIGHT } from "./TabBar";
+import { SnackbarArea } from "./SnackbarArea";
 import { useIsScreenReaderEnabled } from "./use-is-screen-reader-enabled";
 import { useIsSheetOpen } from "./use-is-sheet-open";
 
@@ -22,14 +18,8 @@ export function UndoBar(): ReactElement {
   const offer = useStore(undo.store, (state) => state.offer);
   const today = useStore(clock, (state) => state.today);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
   const isSheetOpen = useIsSheetOpen();
-  const [routeName] = useSegments();
   const message = offer && describeUndoOffer(offer, today);
-  const tabBarHeight = routeName === "(tabs)" && !isTablet ? TAB_BAR_HEIGHT : 0;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const bottom = Math.max(keyboardHeight, insets.bottom + tabBarHeight) + spacing.md;
 
   useEffect(() => {
     if (!offer || isScreenReaderEnabled) return;
@@ -50,7 +40,7 @@ export function UndoBar(): ReactElement {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <SnackbarArea>
       {message && !isSheetOpen ? (
         <Snackbar
           action={{ label: "Undo", onPress: applyUndo }}
@@ -58,16 +48,6 @@ export function UndoBar(): ReactElement {
           onDismiss={isScreenReaderEnabled ? undo.dismissUndo : undefined}
         />
       ) : null}
-    </View>
+    </SnackbarArea>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    position: "absolute",
-    start: sizes.cardMargin,
-    end: sizes.cardMargin,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
-});

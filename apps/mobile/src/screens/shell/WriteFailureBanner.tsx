@@ -1,24 +1,22 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
 import { screenStyles } from "@/components/screen-styles";
+import { useAnnouncement } from "@/components/use-announcement";
 import { useRuntime } from "@/runtime/runtime-context";
 import { createThemedStyles } from "@/theme";
 
-const MESSAGE = "Your latest changes aren’t saved yet. Keep Offhand open and free up some storage.";
+const MESSAGE = "Not saved yet. Free up storage before you quit.";
 
 export function WriteFailureBanner(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { database } = useRuntime();
   const hasWriteFailed = useStore(database.status, (status) => status.hasWriteFailed);
-
-  useEffect(() => {
-    if (hasWriteFailed) AccessibilityInfo.announceForAccessibility(MESSAGE);
-  }, [hasWriteFailed]);
+  useAnnouncement(hasWriteFailed ? MESSAGE : null);
 
   function retryWrite(): void {
     // Another failure leaves `hasWriteFailed` set, which keeps this banner visible.

@@ -62,10 +62,10 @@ export function EntryField({ entry }: { entry: Entry }): ReactElement {
 
   // Scheduling is a step of its own, so that the Undo bar says where the new task went.
   function submitSuggestion({ title, schedule }: DateSuggestion): void {
-    draft.saveDraft(() => {
+    const isSaved = draft.saveDraft(() => {
       for (const taskId of taskActions.addTasks([title])) scheduleTask(taskId, schedule);
     });
-    continueOrClose();
+    if (isSaved) continueOrClose();
   }
 
   function applyTextChange(nativeText: string): void {

@@ -8,7 +8,6 @@ import { exceedsLength, MAX_TITLE_LENGTH } from "@/lib/tasks/limits";
 import { createThemedStyles, radii, shadows, sizes, spacing } from "@/theme";
 
 import { useListContext } from "../list-context";
-import { TITLE_INSET_PT } from "../list-layout";
 import type { TitleDraft } from "./use-title-draft";
 
 type TitleFieldProps = Omit<TextInputProps, "children"> & {
@@ -23,7 +22,7 @@ type TitleFieldProps = Omit<TextInputProps, "children"> & {
 const CARD_MARGIN_PT = 10;
 const CARD_BORDER_PT = 1;
 /** Aligns the input's text with the titles of the rows. */
-export const ICON_COLUMN_WIDTH_PT = TITLE_INSET_PT - CARD_MARGIN_PT - CARD_BORDER_PT;
+export const ICON_COLUMN_WIDTH_PT = sizes.titleInset - CARD_MARGIN_PT - CARD_BORDER_PT;
 const MAX_INPUT_HEIGHT_PT = 160;
 const LONG_TITLE_CAPTION = `A title holds ${MAX_TITLE_LENGTH} characters. The full text goes in the note.`;
 
@@ -98,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.lg,
     paddingEnd: spacing.md,
   },
-  caption: { paddingStart: TITLE_INSET_PT, paddingEnd: sizes.listMargin, paddingTop: 6 },
+  caption: { paddingStart: sizes.titleInset, paddingEnd: sizes.listMargin, paddingTop: 6 },
 }));

@@ -1,15 +1,14 @@
 import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
 import type { FlatList, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import type { AnimatedRef, SharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
+import { useKeyboardHeight } from "@/components/use-keyboard-height";
 import { useRuntime } from "@/runtime/runtime-context";
-import { ENTER_DURATION_MS, spacing } from "@/theme";
+import { ENTER_DURATION_MS, sizes, spacing } from "@/theme";
 
 import { useListContext, useListState } from "../list-context";
 import type { ListItem } from "../list-items";
-import { UNDO_BAR_CLEARANCE_PT } from "../list-layout";
 
 type KeyboardAvoidance = {
   /** For the view that clips the list. */
@@ -30,13 +29,13 @@ export function useKeyboardAvoidance(
   const viewportRef = useRef<View>(null);
   const windowHeight = useSafeAreaFrame().height;
   const fieldId = useListState((state) => state.entry?.id ?? state.editedTaskId);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   function revealActiveField(): void {
     activeFieldRef.current?.measure((_x, _y, _width, fieldHeight, _pageX, fieldTop) => {
       viewportRef.current?.measure((_x, _y, _width, viewportHeight, _pageX, viewportTop) => {
         const visibleBottom = Math.min(viewportTop + viewportHeight, windowHeight - keyboardHeight);
-        const margin = undo.store.getState().offer ? UNDO_BAR_CLEARANCE_PT : spacing.sm;
+        const margin = undo.store.getState().offer ? sizes.undoBarClearance : spacing.sm;
         const overlap = fieldTop + fieldHeight + margin - visibleBottom;
         if (overlap > 0) listRef.current?.scrollToOffset({ offset: scrollOffset.get() + overlap });
       });

@@ -13,9 +13,8 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { pluralizeNoun } from "@/components/format-count";
 import { useRuntime } from "@/runtime/runtime-context";
-import { MAX_COMPACT_FONT_SCALE, tones, useTheme } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, sizes, tones, useTheme } from "@/theme";
 
-import { UNDO_BAR_CLEARANCE_PT } from "../list-layout";
 import type { PullStage } from "./pull";
 import { PullSymbol } from "./PullSymbol";
 
@@ -58,7 +57,7 @@ export function PullIndicator({ stage, translation, doneCount }: PullIndicatorPr
   const gapStyle = useAnimatedStyle(() => {
     const height = Math.abs(translation.get());
     // Growing into the list's bottom padding lifts the label above the Undo bar.
-    const paddingBottom = isBehindUndoBar ? Math.min(height, UNDO_BAR_CLEARANCE_PT) : 0;
+    const paddingBottom = isBehindUndoBar ? Math.min(height, sizes.undoBarClearance) : 0;
     return { height: height + paddingBottom, paddingBottom };
   });
   const contentStyle = useAnimatedStyle(() => ({

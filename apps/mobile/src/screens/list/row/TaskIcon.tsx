@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { IconCircle } from "@/components/IconCircle";
 import type { Task } from "@/lib/tasks/model";
+import { useDelegate } from "@/screens/shell/use-delegate";
 
-import { useDelegateName } from "./use-delegate-name";
 import { useDueStatus } from "./use-due-status";
 
 export function TaskIcon({ task }: { task: Task }): ReactElement {
   const dueStatus = useDueStatus(task);
-  const delegateName = useDelegateName(task);
+  const delegate = useDelegate(task);
 
   switch (task.state) {
     case "collected":
@@ -25,7 +25,7 @@ export function TaskIcon({ task }: { task: Task }): ReactElement {
     case "someday":
       return <IconCircle icon="moon-outline" tone="defer" />;
     case "delegated":
-      return <Avatar name={delegateName ?? ""} />;
+      return <Avatar name={delegate?.displayName ?? ""} />;
     case "done":
     case "archived":
       return <IconCircle icon="checkmark" tone="primarySolid" />;

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 
-import { Icon } from "@/components/Icon";
+import { MetadataIcon } from "@/components/MetadataIcon";
 import { Text } from "@/components/Text";
 
 import type { MetadataSegment } from "./use-metadata-segments";
@@ -13,7 +13,7 @@ export function TaskMetadata({ segments, lineCount }: TaskMetadataProps): ReactE
       {segments.map(({ text, icon, color }, index) => (
         <Fragment key={index}>
           {index > 0 && " · "}
-          {icon && <Icon color="textSecondary" name={icon} size={13} />}
+          {icon && <MetadataIcon name={icon} />}
           {icon && " "}
           {color ? (
             <Text color={color} variant="metadata" weight="medium">

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { IconButton } from "@/components/IconButton";
 import { Pressable } from "@/components/Pressable";
+import { RowSeparator } from "@/components/RowSeparator";
 import { Text } from "@/components/Text";
 import type { Task } from "@/lib/tasks/model";
 import { isOpen } from "@/lib/tasks/queries";
@@ -14,7 +15,6 @@ import { createThemedStyles, sizes, spacing, useIsLargeText, useIsTablet } from 
 
 import { useListContext, useListState } from "../list-context";
 import { getSection, groupBySection } from "../list-items";
-import { TITLE_INSET_PT } from "../list-layout";
 import { TaskIcon } from "./TaskIcon";
 import { TaskMetadata } from "./TaskMetadata";
 import { useMetadataSegments } from "./use-metadata-segments";
@@ -149,7 +149,7 @@ export function TaskRowContent({
         size={18}
         style={styles.chevron}
       />
-      {!isLastInSection && !isDragged && !isSelected && <View style={styles.separator} />}
+      {!isLastInSection && !isDragged && !isSelected && <RowSeparator />}
     </View>
   );
 }
@@ -165,7 +165,7 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.primaryContainer },
   dragged: { backgroundColor: colors.surfaceRaised },
   icon: {
-    width: TITLE_INSET_PT,
+    width: sizes.titleInset,
     alignSelf: "stretch",
     justifyContent: "center",
     paddingStart: sizes.listMargin,
@@ -188,12 +188,4 @@ const useStyles = createThemedStyles((colors) => ({
   stackedTexts: { flexGrow: 1 },
   doneTitle: { textDecorationLine: "line-through" },
   chevron: { alignSelf: "stretch" },
-  separator: {
-    position: "absolute",
-    start: TITLE_INSET_PT,
-    end: 0,
-    bottom: 0,
-    height: sizes.separator,
-    backgroundColor: colors.separator,
-  },
 }));

@@ -8,9 +8,9 @@ import { countOpenSubtasks, isOpen } from "@/lib/tasks/queries";
 import { useRuntime } from "@/runtime/runtime-context";
 import { getRepeatLabel } from "@/screens/schedule/describe-repeat";
 import { describeShare } from "@/screens/sharing/describe-share";
+import { useDelegate } from "@/screens/shell/use-delegate";
 import type { ColorName } from "@/theme";
 
-import { useDelegateName } from "./use-delegate-name";
 import { type DueStatus, useDueStatus } from "./use-due-status";
 
 export type MetadataSegment = {
@@ -28,7 +28,7 @@ const MAX_NOTE_PREVIEW_LENGTH = 120;
 export function useMetadataSegments(task: Task): MetadataSegment[] {
   const today = useStore(useRuntime().clock, (state) => state.today);
   const dueStatus = useDueStatus(task);
-  const delegateName = useDelegateName(task);
+  const delegate = useDelegate(task);
   if (!isOpen(task)) return [];
 
   const segments: MetadataSegment[] = [];
@@ -38,9 +38,9 @@ export function useMetadataSegments(task: Task): MetadataSegment[] {
     const spokenText = dueStatus === "overdue" ? `overdue, ${text}` : text;
     segments.push({ text, spokenText, color: DUE_COLORS[dueStatus] });
   }
-  for (const text of [delegateName, describeShare(task)]) {
-    if (text) segments.push({ text });
-  }
+  if (task.state === "delegated" && delegate) segments.push({ text: delegate.displayName });
+  const shareText = describeShare(task);
+  if (shareText) segments.push({ text: shareText });
   if (task.repeatRule) {
     const text = getRepeatLabel(task.repeatRule);
     segments.push({ text, spokenText: `repeats ${text}`, icon: "repeat" });

@@ -1,5 +1,4 @@
 // Makes the browser deliver input to the task list as iOS and Android do.
-import { batchKeyframeRules, reportMovedElements } from "./touch-layout";
 
 const LIST_SELECTOR = '[data-testid="task-list"]';
 const PRESS_SLOP_PX = 10;
@@ -75,10 +74,8 @@ function matchNativeFocus(): void {
   });
 }
 
-export function enableTouchScrolling(): void {
+export function emulateListInput(): void {
   routeVerticalTouches();
   cancelPressesOnPan();
   matchNativeFocus();
-  reportMovedElements();
-  batchKeyframeRules();
 }
