@@ -18,22 +18,27 @@ const FORMAT_OPTIONS = {
 
 export type FormatName = keyof typeof FORMAT_OPTIONS;
 
+type DeviceLocale = { languageTag: string; hourCycle?: "h12" | "h23" };
+
 // Constructing an Intl formatter takes milliseconds on Hermes, and every visible row formats a date.
 const formatterCache = new Map<FormatName, Intl.DateTimeFormat>();
+let cachedLocale: DeviceLocale | undefined;
 
-function getHourCycle(): Intl.DateTimeFormatOptions["hourCycle"] {
+function readDeviceLocale(): DeviceLocale {
+  const { languageTag } = getLocales()[0];
   const { uses24hourClock } = getCalendars()[0];
-  if (uses24hourClock === null) return undefined;
-  return uses24hourClock ? "h23" : "h12";
+  if (uses24hourClock === null) return { languageTag };
+  return { languageTag, hourCycle: uses24hourClock ? "h23" : "h12" };
 }
 
 /** Returns a formatter in UTC, so that the device's time zone cannot shift a wall-clock value. */
 export function getFormatter(name: FormatName): Intl.DateTimeFormat {
   let formatter = formatterCache.get(name);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat(getLocales()[0].languageTag, {
+    cachedLocale ??= readDeviceLocale();
+    formatter = new Intl.DateTimeFormat(cachedLocale.languageTag, {
       ...FORMAT_OPTIONS[name],
-      hourCycle: getHourCycle(),
+      hourCycle: cachedLocale.hourCycle,
       timeZone: "UTC",
     });
     formatterCache.set(name, formatter);
@@ -44,4 +49,5 @@ export function getFormatter(name: FormatName): Intl.DateTimeFormat {
 /** Makes later calls read the device's locale and 12/24-hour setting again. */
 export function clearFormatterCache(): void {
   formatterCache.clear();
+  cachedLocale = undefined;
 }

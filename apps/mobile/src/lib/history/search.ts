@@ -38,5 +38,6 @@ export function getNoteExcerpt({ title, note }: Task, terms: readonly string[]):
 }
 
 function includesAllTerms(searchText: string, terms: readonly string[]): boolean {
-  return terms.every((term) => searchText.includes(term));
+  for (const term of terms) if (!searchText.includes(term)) return false;
+  return true;
 }

@@ -1,5 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { type FlatList, type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import {
+  type FlatList,
+  type LayoutChangeEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import Animated, { useAnimatedRef, useAnimatedStyle } from "react-native-reanimated";
 import ReorderableList from "react-native-reorderable-list";
 import { useStore } from "zustand";
@@ -21,7 +27,8 @@ import { TaskCell } from "./row/TaskCell";
 import { TaskSectionHeader } from "./TaskSectionHeader";
 import { useReorder } from "./use-reorder";
 
-const INITIAL_ITEM_COUNT = 14;
+/** The least height of the day header and either the tab bar or the safe area. */
+const MIN_CHROME_HEIGHT_PT = 140;
 
 const VIRTUALIZATION_PROPS = {
   maxToRenderPerBatch: 8,
@@ -49,6 +56,8 @@ export function TaskList(): ReactElement {
   const collapsedSections = useStore(settings, (state) => state.collapsedSections);
   const entry = useListState((state) => state.entry);
   const listRef = useAnimatedRef<FlatList<ListItem>>();
+  const listHeight = useWindowDimensions().height - MIN_CHROME_HEIGHT_PT;
+  const screenItemCount = Math.ceil(listHeight / sizes.listRowHeight);
 
   function runPullAction(action: PullAction): void {
     if (action === "clear") clearDoneTasks();
@@ -106,7 +115,7 @@ export function TaskList(): ReactElement {
             paddingBottom: sizes.undoBarClearance + keyboardHeight,
           }}
           // The initial items never unmount, so the entry field keeps its focus as a run pushes it down.
-          initialNumToRender={Math.max(INITIAL_ITEM_COUNT, entryIndex + 1)}
+          initialNumToRender={Math.max(screenItemCount, entryIndex + 1)}
           keyboardShouldPersistTaps="handled"
           keyExtractor={getItemKey}
           ListEmptyComponent={EmptyList}
