@@ -11,15 +11,8 @@ import { createLabelledNote, type ImportedItem } from "./imported-item";
 import { validateTasks } from "./validate-tasks";
 
 export function convertItems(formatName: string, items: ImportedItem[], now: Date): ImportContents {
-  const identityCounts = new Map<string, number>();
-  const tasks = items.map((item, index) => {
-    // Identical entries in one file are separate tasks.
-    const duplicateIndex = identityCounts.get(item.identity) ?? 0;
-    identityCounts.set(item.identity, duplicateIndex + 1);
-    const ownId = duplicateIndex === 0 ? item.id : undefined;
-    const id = ownId || deriveId("import", formatName, item.identity, duplicateIndex);
-    return convertItem(item, id, index, now);
-  });
+  const assignId = createIdAssigner(formatName, items);
+  const tasks = items.map((item, index) => convertItem(item, assignId(item), index, now));
   const scheduleInNoteCount = items.filter((item) => item.hasScheduleInNote).length;
   return {
     formatName,
@@ -28,6 +21,30 @@ export function convertItems(formatName: string, items: ImportedItem[], now: Dat
     settings: {},
     scheduleInNoteCount,
     ...validateTasks(tasks),
+  };
+}
+
+/** Returns a function that gives each of `items` a distinct id, the same whenever the file is read. */
+function createIdAssigner(
+  formatName: string,
+  items: ImportedItem[],
+): (item: ImportedItem) => string {
+  const explicitIds = new Set(items.map((item) => item.id));
+  const identityCounts = new Map<string, number>();
+
+  // Identical entries in one file are separate tasks.
+  function getNextId({ id, identity }: ImportedItem): string {
+    const duplicateIndex = identityCounts.get(identity) ?? 0;
+    identityCounts.set(identity, duplicateIndex + 1);
+    if (id && duplicateIndex === 0) return id;
+    return deriveId("import", formatName, identity, duplicateIndex);
+  }
+
+  return (item) => {
+    let id = getNextId(item);
+    // An exported task can have the id that an earlier import derived from the same identity.
+    while (id !== item.id && explicitIds.has(id)) id = getNextId(item);
+    return id;
   };
 }
 

@@ -48,6 +48,13 @@ test("the same row number under Id in two files gives two tasks", async () => {
   expect(second.tasks[0]!.id).not.toBe(first.tasks[0]!.id);
 });
 
+test("a row without an Id does not take the id of an exported row", async () => {
+  const header = "Title,Status,Due date,Due time,Id";
+  const { id } = (await readTestFile("home.csv", `${header}\nTea,,,,`)).tasks[0]!;
+  const { tasks } = await readTestFile("export.csv", `${header}\nTea,,,,\nTea,done,,,${id}`);
+  expect(tasks.filter((task) => task.id === id)).toMatchObject([{ state: "archived" }]);
+});
+
 test("a time without a date goes into the note", async () => {
   const { tasks } = await readTestFile("tasks.csv", "Title,Status,Due date,Due time\nTea,,,16:00");
   expect(tasks).toMatchObject([{ dueAt: null, note: "Due time: 16:00" }]);
