@@ -116,3 +116,14 @@ test("of two versions of a task in one file, the later one is imported", async (
   await applyImport(core, await readTestFile("recovery.json", text));
   expect(listActiveTitles(core)).toEqual(["Later"]);
 });
+
+test("of two versions of a person in one file, the later one is imported", async () => {
+  const people = [
+    buildPerson({ id: "ada", displayName: "Later", updatedAt: "2027-01-02T00:00:00.000Z" }),
+    buildPerson({ id: "ada", displayName: "Earlier", updatedAt: "2027-01-01T00:00:00.000Z" }),
+  ];
+  const text = serializeBackup({ tasks: [buildTask({})], people, settings: {} }, new Date());
+  const core = await openTestCore();
+  await applyImport(core, await readTestFile("recovery.json", text));
+  expect(core.tasks.store.getState().people.get("ada")?.displayName).toBe("Later");
+});

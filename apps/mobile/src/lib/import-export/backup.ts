@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { settingsSchema } from "../settings/settings";
-import { personSchema, type Task } from "../tasks/model";
-import { selectLaterVersion } from "../tasks/versioning";
+import { personSchema } from "../tasks/model";
+import { selectLaterVersion, type VersionedRecord } from "../tasks/versioning";
 import type { ImportContents } from "./import-contents";
 import { ImportError } from "./import-error";
 import { DAMAGED_ENTRY_REASON, validateTasks } from "./validate-tasks";
@@ -52,18 +52,19 @@ export function parseBackup(text: string): ImportContents {
     formatName: "Offhand backup",
     isBackup: true,
     tasks: listLatestVersions(tasks),
-    people,
+    people: listLatestVersions(people),
     settings,
     skippedItems,
   };
 }
 
-/** A recovery file can hold several versions of one task. */
-function listLatestVersions(tasks: Task[]): Task[] {
-  const tasksById = new Map<string, Task>();
-  for (const task of tasks)
-    tasksById.set(task.id, selectLaterVersion(tasksById.get(task.id), task));
-  return [...tasksById.values()];
+/** A recovery file can hold several versions of one record. */
+function listLatestVersions<Value extends VersionedRecord>(records: Value[]): Value[] {
+  const recordsById = new Map<string, Value>();
+  for (const record of records) {
+    recordsById.set(record.id, selectLaterVersion(recordsById.get(record.id), record));
+  }
+  return [...recordsById.values()];
 }
 
 function parseBody(text: string): BackupBody {
