@@ -1,7 +1,12 @@
-import type { LocalDateTime } from "../dates/local-date";
+import type { LocalDate, LocalDateTime } from "../dates/local-date";
 import type { RepeatPattern } from "../tasks/model";
 
-export type ImportedDue = { dueAt: LocalDateTime; hasTime: boolean };
+export type ImportedDue = {
+  dueAt: LocalDateTime;
+  hasTime: boolean;
+  /** The date of `dueAt` before it was converted to the device's time zone. */
+  sourceDate?: LocalDate;
+};
 
 /** A task or subtask as another format describes it. */
 export type ImportedItem = {

@@ -68,6 +68,6 @@ function getDayOffsets(rule: AnchoredPattern): number[] {
     .sort((first, second) => first - second);
 }
 
-function countDaysSinceMonday(weekday: number): number {
+export function countDaysSinceMonday(weekday: number): number {
   return (weekday + 6) % 7;
 }

@@ -28,7 +28,9 @@ export function parseICalendar(text: string): ImportedItem[] {
 }
 
 function parseCalendars(text: string): ICAL.Component[] {
-  const parsed = ICAL.parse(text.trim()) as unknown[];
+  // ical.js reads trailing whitespace as part of a name or date. Before a line fold, it is text.
+  const contentLines = text.split(/\n(?![ \t])/).map((line) => line.trimEnd());
+  const parsed = ICAL.parse(contentLines.join("\n").trim()) as unknown[];
   const calendars = typeof parsed[0] === "string" ? [parsed] : (parsed as unknown[][]);
   return calendars.map((calendar) => new ICAL.Component(calendar));
 }
@@ -62,12 +64,13 @@ function parseTodo(todo: ICAL.Component): ImportedItem {
 function parseDue(property: ICAL.Property | null): ImportedDue | undefined {
   const time = property?.getFirstValue();
   if (!property || !(time instanceof ICAL.Time)) return undefined;
-  if (time.isDate) return { dueAt: joinDateTime(getDatePart(time.toString())), hasTime: false };
+  const sourceDate = getDatePart(time.toString());
+  if (time.isDate) return { dueAt: joinDateTime(sourceDate), hasTime: false };
 
   // ical.js treats a TZID as floating unless the file also has its VTIMEZONE.
   const timeZone = property.getFirstParameter("tzid");
   const zonedInstant = timeZone ? parseZonedDateTime(time.toString().slice(0, 16), timeZone) : null;
-  return { dueAt: toLocalDateTime(zonedInstant ?? time.toJSDate()), hasTime: true };
+  return { dueAt: toLocalDateTime(zonedInstant ?? time.toJSDate()), hasTime: true, sourceDate };
 }
 
 function getParentUid(todo: ICAL.Component): string {

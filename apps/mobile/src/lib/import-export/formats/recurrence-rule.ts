@@ -4,6 +4,7 @@ import { addToDate, getDatePart, toLocalDate, type LocalDate } from "../../dates
 import { repeatRuleSchema, type RepeatPattern } from "../../tasks/model";
 import { FREQUENCY_UNITS, getNextOccurrence, type AnchoredPattern } from "../../tasks/recurrence";
 import { createLabelledNote, type ImportedDue } from "../imported-item";
+import { shiftWeekdays } from "./shift-weekdays";
 
 const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
@@ -40,13 +41,15 @@ function parsePattern(text: string, due: ImportedDue | undefined): RepeatPattern
   if (!ruleText.split(";").every((part) => isSupportedPart(part, ruleText, due))) return undefined;
   try {
     const { freq, interval, parts, until, count } = ICAL.Recur.fromString(ruleText);
-    const pattern = patternSchema.parse({
+    const sourcePattern = patternSchema.parse({
       freq: freq.toLowerCase(),
       interval,
       weekdays: parts.BYDAY?.map((code) => WEEKDAY_CODES.indexOf(code)) ?? null,
       endsAt: until ? toLocalDate(until.toJSDate()) : null,
     });
-    if (!count || !due) return pattern;
+    if (!due) return sourcePattern;
+    const pattern = shiftWeekdays(sourcePattern, due);
+    if (!pattern || !count) return pattern;
     const endsAt = getOccurrenceDate({ ...pattern, anchorAt: due.dueAt }, count - 1);
     return patternSchema.parse({ ...pattern, endsAt });
   } catch {

@@ -39,6 +39,15 @@ test.each([
   expect(await readRows(row)).toMatchObject([{ dueAt, hasTime: true }]);
 });
 
+test("Monday mornings in Tokyo repeat on Sundays in New York", async () => {
+  const row = {
+    Timezone: "Asia/Tokyo",
+    "Due Date": "2027-02-01T00:00:00+0000",
+    Repeat: "FREQ=WEEKLY;BYDAY=MO",
+  };
+  expect(await readRows(row)).toMatchObject([{ repeatRule: { weekdays: [0] } }]);
+});
+
 test.each([
   ["0", { state: "collected", completedAt: null }],
   ["2", { state: "archived", completedAt: "2026-12-01T10:00:00.000Z" }],

@@ -69,8 +69,9 @@ function parseDue(row: CsvRow): ImportedDue | undefined {
       zonedDateTime ?? new Date(instant.getTime() + MIDNIGHT_TO_UTC_DAY_MS).toISOString();
     return { dueAt: joinDateTime(getDatePart(dateTime)), hasTime: false };
   }
-  const floatingDateTime = isTrue(row, "Is Floating") ? zonedDateTime : null;
-  return { dueAt: floatingDateTime ?? toLocalDateTime(instant), hasTime: true };
+  if (!zonedDateTime) return { dueAt: toLocalDateTime(instant), hasTime: true };
+  if (isTrue(row, "Is Floating")) return { dueAt: zonedDateTime, hasTime: true };
+  return { dueAt: toLocalDateTime(instant), hasTime: true, sourceDate: getDatePart(zonedDateTime) };
 }
 
 function getTimestamp(row: CsvRow, column: string): Date | undefined {
