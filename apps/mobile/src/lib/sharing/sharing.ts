@@ -45,13 +45,13 @@ export async function openSharing(
   }
 
   /** Connects at once, because a headless task can end before `LAUNCH_CONNECTION_DELAY_MS`. */
-  function getConnection(): Connection | null {
+  function ensureConnection(): Connection | null {
     updateConnection();
     return connection;
   }
 
   async function refreshShares(): Promise<void> {
-    await getConnection()?.refreshShares();
+    await ensureConnection()?.refreshShares();
   }
 
   return {
@@ -64,7 +64,8 @@ export async function openSharing(
     async flushPendingWork() {
       const accountId = session.getAccountId();
       // With nothing to send, a headless task need not wait for the network.
-      if (accountId && queue.listEntries(accountId).length > 0) await getConnection()?.flushQueue();
+      if (accountId && queue.listEntries(accountId).length > 0)
+        await ensureConnection()?.flushQueue();
     },
     start() {
       dependencies.notifications.setRemotePushHandler(refreshShares);

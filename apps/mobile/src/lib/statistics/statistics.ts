@@ -52,9 +52,11 @@ export async function openStatistics({ database, clock, tasks }: AppCore): Promi
     isLoaded: false,
     hasRebuildFailed: false,
   }));
+  /** Commits that wait for `loadCache`, because their changes apply to the stored totals. */
   const uncountedCommits: Commit[] = [];
   let countedTimeZoneKey = validity.getState().timeZoneKey;
 
+  /** The stored cache is invalid while a commit is uncounted, so a crash leads to a recount. */
   function saveValidity(): void {
     const timeZoneKey = uncountedCommits.length === 0 ? countedTimeZoneKey : null;
     if (validity.getState().timeZoneKey !== timeZoneKey) validity.setState({ timeZoneKey });

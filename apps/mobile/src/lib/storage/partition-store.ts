@@ -69,10 +69,12 @@ export function createPartitionStore(documents: DocumentStore): PartitionStore {
         entries = mergeLayers(parseLayer(storedTexts.get(name)), entries);
         layerIndex -= 1;
       } catch {
+        // This layer is unreadable, so `entries` become the overlay above it.
         break;
       }
     }
 
+    // The lowest layer has no record below it to delete.
     if (layerIndex === 0) entries = entries.filter(isRecordEntry);
     const texts = new Map<string, string | null>();
     for (const name of listLayers(partition).slice(layerIndex)) texts.set(name, null);
