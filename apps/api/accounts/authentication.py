@@ -2,19 +2,19 @@ from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
-from accounts.models import Session, User
-from accounts.services.sessions import find_session
+from accounts.models import User
+from accounts.tokens import ActiveSession, find_session
 
 
 class AuthenticatedRequest(Request):
     """The type of a request that passed SessionTokenAuthentication."""
 
     user: User
-    auth: Session
+    auth: ActiveSession
 
 
 class SessionTokenAuthentication(BaseAuthentication):
-    def authenticate(self, request: Request) -> tuple[User, Session] | None:
+    def authenticate(self, request: Request) -> tuple[User, ActiveSession] | None:
         scheme, _, token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
         if scheme.lower() != "bearer":
             return None

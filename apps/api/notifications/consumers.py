@@ -7,8 +7,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
 from rest_framework.exceptions import ValidationError
 
-from accounts.models import Session
-from accounts.services.sessions import find_session
+from accounts.tokens import ActiveSession, find_session
 from core.serializers import validate_input
 from notifications.live_updates import LiveEventType, get_group_name
 from notifications.serializers import LiveAuthenticationSerializer
@@ -20,7 +19,7 @@ CLOSE_CODE_TIMEOUT = 4408
 class LiveUpdateConsumer(AsyncWebsocketConsumer):
     """Takes the token in the first message, because URLs are written to proxy logs."""
 
-    session: Session | None = None
+    session: ActiveSession | None = None
     close_timer: asyncio.Task[None]
 
     async def connect(self) -> None:
@@ -35,14 +34,14 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
         if self.session is None:
             await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
             return
-        await self.channel_layer.group_add(get_group_name(self.session.user_id), self.channel_name)
+        await self.channel_layer.group_add(get_group_name(self.session.user.id), self.channel_name)
         await self._send_event(LiveEventType.READY)
         self._start_close_timer(settings.WEBSOCKET_MAX_AGE_SECONDS)
 
     async def disconnect(self, code: int) -> None:
         self.close_timer.cancel()
         if self.session is not None:
-            group_name = get_group_name(self.session.user_id)
+            group_name = get_group_name(self.session.user.id)
             await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def handle_shares_changed(self, event: dict[str, Any]) -> None:
@@ -63,7 +62,7 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
         self.close_timer = asyncio.create_task(close_after_timeout())
 
 
-def _authenticate_message(text: str) -> Session | None:
+def _authenticate_message(text: str) -> ActiveSession | None:
     try:
         message = validate_input(LiveAuthenticationSerializer, json.loads(text))
     except (ValueError, RecursionError, ValidationError):

@@ -1,7 +1,8 @@
 import uuid
 
 from accounts.models import User
-from accounts.services.sessions import create_session, issue_token
+from accounts.services.sessions import create_session
+from accounts.tokens import issue_token
 from tests.client import ApiClient
 
 

@@ -8,8 +8,9 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from accounts.identifiers import is_email
-from accounts.models import Session, SignInCode, User
+from accounts.models import SignInCode, User
 from accounts.services.sessions import create_session
+from accounts.tokens import ActiveSession
 from core.errors import ApiError, ErrorCode
 from core.hashing import compute_keyed_hash
 from core.rate_limits import lock_quota
@@ -42,7 +43,7 @@ def request_code(*, identifier: str, client_address: str) -> None:
     _enqueue_code_message(sign_in_code, code)
 
 
-def verify_code(*, identifier: str, code: str, client_address: str) -> Session:
+def verify_code(*, identifier: str, code: str, client_address: str) -> ActiveSession:
     """Exchange a code for a session, creating the account on its first sign-in."""
     code_hash = _hash_code(identifier, code)
     with transaction.atomic():

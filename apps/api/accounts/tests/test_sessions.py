@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import jwt
 import pytest
+from rest_framework_simplejwt.tokens import AccessToken
 
 from tests.client import ApiClient, get_error
 from tests.factories import SignedInClient
@@ -23,6 +24,14 @@ def test_refreshed_token_lasts_another_90_days(clock, sender):
     clock.shift(timedelta(days=89))
 
     assert get_profile(token).status_code == 200
+
+
+def test_used_token_expires_although_its_session_was_extended(clock, sender):
+    clock.shift(timedelta(days=89))
+    sender.post("/auth/refresh")
+    clock.shift(timedelta(days=1))
+
+    assert get_profile(sender.token).status_code == 401
 
 
 def test_sign_out_revokes_every_token_of_the_session(sender):
@@ -67,6 +76,12 @@ def test_token_without_the_server_signature_is_refused(sender, key, algorithm):
     claims = jwt.decode(sender.token, options={"verify_signature": False})
 
     assert get_profile(jwt.encode(claims, key, algorithm)).status_code == 401
+
+
+def test_signed_token_without_a_session_id_is_refused(sender):
+    sender.post("/auth/sign-out")
+
+    assert get_profile(AccessToken.for_user(sender.user)).status_code == 401
 
 
 @pytest.mark.parametrize("token", ["", "a.b.c", "two words", "é"])

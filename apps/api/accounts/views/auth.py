@@ -3,9 +3,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
-from accounts.models import Session
 from accounts.serializers import SessionTokenSerializer, SignInCodeSerializer, VerifyCodeSerializer
 from accounts.services import sessions, sign_in
+from accounts.tokens import ActiveSession, issue_token
 from core.client_address import get_client_address
 from core.errors import ErrorCode
 from core.openapi import document_operation
@@ -64,6 +64,6 @@ class SignOutView(APIView):
         return Response(status=204)
 
 
-def _build_token_response(session: Session) -> Response:
-    session_token = {"token": sessions.issue_token(session=session), "user": session.user}
+def _build_token_response(session: ActiveSession) -> Response:
+    session_token = {"token": issue_token(session=session), "user": session.user}
     return Response(serialize_output(SessionTokenSerializer, session_token))
