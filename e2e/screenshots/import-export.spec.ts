@@ -47,9 +47,9 @@ test("import", async ({ page }) => {
 
 test("import progress", async ({ page }) => {
   await openApp(page, { path: "/import" });
-  await chooseImportFile(page, "list.txt", "Task\n".repeat(6000));
-  // Only the first batch is saved, which holds the screen in this state.
+  await chooseImportFile(page, "list.txt", "Task\n".repeat(16_000));
   await page.getByText(/^Found /).waitFor();
+  // Only the first of the file's two batches is saved, which holds the screen in this state.
   await page.evaluate(() => {
     const results = [Promise.resolve()];
     offhandRuntime.database.flushWrites = () => results.pop() ?? new Promise(() => undefined);

@@ -31,7 +31,9 @@ test("first use", async ({ page }) => {
   await expect(page.getByText("All done")).toBeVisible();
   await captureState(page, "list-all-done");
 
+  await list.list.evaluate((element) => element.scrollBy(0, element.scrollHeight));
   await list.startPull(-95);
+  await page.getByText("Release to clear").waitFor();
   await captureState(page, "list-pull-clear");
 });
 
@@ -65,7 +67,7 @@ test("row gestures", async ({ page }) => {
   await captureState(page, "list-swipe-done");
   await rightSwipe.cancel();
 
-  const drag = await list.startDrag("Plan the Lisbon trip", "Buy stamps");
+  const drag = await list.startDrag("Buy stamps", "Plan the Lisbon trip");
   await drag.moveBy({ dy: 8 });
   await captureState(page, "list-dragging");
   await drag.release();
