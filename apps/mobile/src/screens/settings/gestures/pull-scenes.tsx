@@ -10,37 +10,27 @@ import { SCENE_ROW_HEIGHT, type SceneProps, SceneRow, TouchPoint } from "./scene
 
 export function AddTaskScene({ progress }: SceneProps): ReactElement {
   return (
-    <>
-      <PullArea
-        height={SCENE_ROW_HEIGHT}
-        icon="add"
-        label="Release to add a task"
-        progress={progress}
-        tone="primary"
-      />
-      <SceneRow title="Buy stamps" />
-      <SceneRow title="Call the dentist" />
-      <SceneRow title="Water the plants" />
-      <TouchPoint icon="arrow-down" progress={progress} x={[72, 72]} y={[40, 80]} />
-    </>
+    <PullDownScene
+      height={SCENE_ROW_HEIGHT}
+      icon="add"
+      label="Release to add a task"
+      progress={progress}
+      startY={40}
+      tone="primary"
+    />
   );
 }
 
 export function AddSeveralScene({ progress }: SceneProps): ReactElement {
   return (
-    <>
-      <PullArea
-        height={2 * SCENE_ROW_HEIGHT}
-        icon="infinite"
-        label="Release to add several"
-        progress={progress}
-        tone="primarySolid"
-      />
-      <SceneRow title="Buy stamps" />
-      <SceneRow title="Call the dentist" />
-      <SceneRow title="Water the plants" />
-      <TouchPoint icon="arrow-down" progress={progress} x={[72, 72]} y={[19, 99]} />
-    </>
+    <PullDownScene
+      height={2 * SCENE_ROW_HEIGHT}
+      icon="infinite"
+      label="Release to add several"
+      progress={progress}
+      startY={19}
+      tone="primarySolid"
+    />
   );
 }
 
@@ -63,6 +53,24 @@ export function ClearScene({ progress }: SceneProps): ReactElement {
 }
 
 type PullAreaProps = SceneProps & { height: number; icon: IconName; label: string; tone: Tone };
+
+function PullDownScene({ startY, ...area }: PullAreaProps & { startY: number }): ReactElement {
+  const { progress, height } = area;
+  return (
+    <>
+      <PullArea {...area} />
+      <SceneRow title="Buy stamps" />
+      <SceneRow title="Call the dentist" />
+      <SceneRow title="Water the plants" />
+      <TouchPoint
+        icon="arrow-down"
+        progress={progress}
+        x={[72, 72]}
+        y={[startY, startY + height]}
+      />
+    </>
+  );
+}
 
 function PullArea({ progress, height, icon, label, tone }: PullAreaProps): ReactElement {
   const { colors } = useTheme();
