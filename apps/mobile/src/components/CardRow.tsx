@@ -56,7 +56,7 @@ export function CardRow({
           ) : null}
         </View>
         {value ? (
-          <Text color={valueColor} numberOfLines={2} style={styles.value} variant="callout">
+          <Text color={valueColor} numberOfLines={3} style={styles.value} variant="callout">
             {value}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { createThemedStyles, radii, shadows, spacing } from "@/theme";
@@ -19,6 +19,12 @@ type DialogProps = {
 export function Dialog({ label, onDismiss, footer, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const { isOverflowing, measurementProps } = useIsOverflowing();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // Text that is cut between two lines does not look scrollable.
+  useEffect(() => {
+    if (isOverflowing) scrollViewRef.current?.flashScrollIndicators();
+  }, [isOverflowing]);
 
   // An open keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
@@ -46,6 +52,7 @@ export function Dialog({ label, onDismiss, footer, children }: DialogProps): Rea
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
             keyboardShouldPersistTaps="handled"
+            ref={scrollViewRef}
             {...measurementProps}
           >
             {children}

@@ -64,7 +64,7 @@ export function AccountScreen(): ReactElement {
           icon="trash-outline"
           isDestructive
           label="Delete account"
-          message="This cancels the tasks you’ve sent and declines those you’ve received. It can’t be undone. Your list stays on this device."
+          message="This can’t be undone. It cancels the tasks you’ve sent and declines those you’ve received. Your list stays on this device."
           onSuccess={goBack}
           performAction={account.deleteAccount}
           title="Delete your account?"

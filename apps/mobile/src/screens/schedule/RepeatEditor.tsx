@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useFontScale } from "@/components/use-font-scale";
 import { formatDate } from "@/lib/dates/format";
 import { getDatePart, type LocalDate } from "@/lib/dates/local-date";
 import type { RepeatPattern, Task } from "@/lib/tasks/model";
@@ -27,6 +28,9 @@ const FREQUENCY_OPTIONS: { value: FrequencyOption; label: string }[] = [
   })),
 ];
 
+/** That of the weekly form, so that the frequency control does not move under the finger. */
+const MIN_HEIGHT = 362;
+
 type RepeatEditorProps = {
   /** The task as it would be saved with the edited pattern. */
   previewTask: Task;
@@ -34,6 +38,7 @@ type RepeatEditorProps = {
 };
 
 export function RepeatEditor({ previewTask, onChange }: RepeatEditorProps): ReactElement {
+  const minHeight = MIN_HEIGHT * useFontScale();
   const rule = previewTask.repeatRule;
 
   function selectFrequency(freq: FrequencyOption): void {
@@ -43,7 +48,7 @@ export function RepeatEditor({ previewTask, onChange }: RepeatEditorProps): Reac
   }
 
   return (
-    <View style={styles.editor}>
+    <View style={[styles.editor, { minHeight }]}>
       <SegmentedControl
         label="Frequency"
         onValueChange={selectFrequency}
@@ -116,6 +121,5 @@ function EndDateRow({ endsAt, firstDate, onChange }: EndDateRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  // As tall as the weekly form, so that the frequency control does not move under the finger.
-  editor: { minHeight: 362, gap: spacing.md },
+  editor: { gap: spacing.md },
 });
