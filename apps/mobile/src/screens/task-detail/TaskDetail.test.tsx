@@ -162,6 +162,21 @@ test("a task without open subtasks is completed without a confirmation", async (
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test("Mark done asks about a subtask that is typed but not submitted", async () => {
+  await renderDetail();
+  typeText("Add subtask", "Book flights");
+  pressControl("button", "Mark done");
+  expect(screen.getByText("1 subtask is still open")).toBeOnTheScreen();
+});
+
+test("Undo after Delete restores text that was still being typed", async () => {
+  const { runtime, getTask } = await renderDetail();
+  typeText("Add subtask", "Book flights");
+  pressControl("button", "Delete task");
+  act(() => runtime.undo.applyUndo());
+  expect(getTask()?.subtasks).toMatchObject([{ title: "Book flights" }]);
+});
+
 test("a done task can be reopened", async () => {
   const { getTask } = await renderDetail({ state: "done" });
   pressControl("button", "Reopen");

@@ -13,6 +13,7 @@ import { useTask } from "@/screens/shell/use-task";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 
 import { CompletionBanner } from "./CompletionBanner";
+import { finishOpenDrafts } from "./open-drafts";
 import { PlanSection } from "./PlanSection";
 import { SubtaskSection } from "./SubtaskSection";
 import { TitleCard } from "./TitleCard";
@@ -51,6 +52,7 @@ function SelectedTaskDetail({
   const onBack = hasBackButton ? onClose : undefined;
 
   function completeTask(): void {
+    finishOpenDrafts();
     commands.completeTask(taskId, () => {
       playSuccessHaptic();
       onClose();
@@ -58,6 +60,7 @@ function SelectedTaskDetail({
   }
 
   function deleteTask(): void {
+    finishOpenDrafts();
     setDeletedTask(task);
     commands.deleteTask(taskId);
     onClose();

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { subscribeToBackground } from "@/lib/app-state";
 import { LimitError } from "@/lib/tasks/limits";
 
+import { registerOpenDraft } from "./open-drafts";
 import { addRefusedDraft, findRefusedDraft, removeRefusedDrafts } from "./refused-drafts";
 
 // One commit per keystroke would rewrite a storage partition and replan reminders each time.
@@ -71,8 +72,9 @@ export function useTextDraft({
     setDraftText(null);
   }
 
-  const saveOnBackground = useEffectEvent(finishEditing);
-  useEffect(() => subscribeToBackground(() => saveOnBackground()), []);
+  const finishLatestEdit = useEffectEvent(finishEditing);
+  useEffect(() => subscribeToBackground(() => finishLatestEdit()), []);
+  useEffect(() => registerOpenDraft(() => finishLatestEdit()), []);
 
   const saveOnUnmount = useEffectEvent(() => {
     const limitMessage = savePendingEdit();
