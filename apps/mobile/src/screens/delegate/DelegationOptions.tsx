@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
-import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
@@ -11,15 +10,16 @@ import { getFirstName } from "@/lib/sharing/people/names";
 import type { Task } from "@/lib/tasks/model";
 import { isShareTerminated } from "@/lib/tasks/share-state";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { SessionExpiredBanner } from "@/screens/account/SessionExpiredBanner";
 import { useSession } from "@/screens/account/use-session";
 import { goBack } from "@/screens/shell/navigation";
 
 /** What the user should know, or may want to change, before choosing a person. */
 export function DelegationOptions({ task }: { task: Task }): ReactElement {
-  const { sharing, clock } = useRuntime();
+  const { sharing } = useRuntime();
   const { user } = useSession();
-  const today = useStore(clock, (state) => state.today);
+  const today = useToday();
   // Choosing someone changes these fields while the picker is still open.
   const [{ state: initialState, share: initialShare }] = useState(task);
 

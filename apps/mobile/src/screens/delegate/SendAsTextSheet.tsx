@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -9,14 +8,15 @@ import { getFirstName, UNKNOWN_NAME } from "@/lib/sharing/people/names";
 import { formatTaskAsText } from "@/lib/sharing/share-text";
 import type { Task } from "@/lib/tasks/model";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { goBack } from "@/screens/shell/navigation";
 import { useDelegate } from "@/screens/shell/use-delegate";
 
 import { PickerMessage } from "./PickerMessage";
 
 export function SendAsTextSheet({ task }: { task: Task }): ReactElement {
-  const { sharing, clock } = useRuntime();
-  const today = useStore(clock, (state) => state.today);
+  const { sharing } = useRuntime();
+  const today = useToday();
   const person = useDelegate(task);
   const name = getFirstName(person?.displayName ?? UNKNOWN_NAME);
 

@@ -1,16 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
 import { formatCount } from "@/components/format-count";
 import { Text } from "@/components/Text";
 import { formatDayHeading } from "@/lib/dates/format";
 import type { HistoryDay } from "@/lib/history/entries";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { sizes, spacing } from "@/theme";
 
 export function DayHeading({ date, taskCount }: HistoryDay): ReactElement {
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const dayName = formatDayHeading(date, today);
   return (
     <Text

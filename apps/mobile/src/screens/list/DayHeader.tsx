@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { formatDate } from "@/lib/dates/format";
 import { playThresholdHaptic } from "@/lib/haptics";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from "@/theme";
 
 import { DayProgress } from "./DayProgress";
@@ -16,7 +15,7 @@ const ADD_BUTTON_ACTIONS = [{ name: "addSeveral", label: "Add several tasks" }];
 
 export function DayHeader(): ReactElement {
   const { controller } = useListContext();
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
 
   function openSerialEntry(): void {
     playThresholdHaptic();

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import type { RepeatPattern } from "@/lib/tasks/model";
 import { setRepeatPattern } from "@/lib/tasks/scheduling";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { goBack } from "@/screens/shell/navigation";
 import { useTask } from "@/screens/shell/use-task";
 
@@ -14,8 +14,8 @@ import { RepeatEditor } from "./RepeatEditor";
 
 // The pattern is saved once, at the end: each intermediate cadence would move the rule's anchor.
 export function RepeatSheet({ taskId }: { taskId: string }): ReactElement {
-  const { clock, taskActions } = useRuntime();
-  const today = useStore(clock, (state) => state.today);
+  const { taskActions } = useRuntime();
+  const today = useToday();
   const task = useTask(taskId);
   const [pattern, setPattern] = useState<RepeatPattern | null>(task?.repeatRule ?? null);
 

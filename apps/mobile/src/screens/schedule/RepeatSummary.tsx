@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/EmptyState";
 import { Text } from "@/components/Text";
 import { formatShortDate } from "@/lib/dates/format";
 import type { Task } from "@/lib/tasks/model";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { createThemedStyles, radii, spacing } from "@/theme";
 
 import { describeRepeatRule } from "./describe-repeat";
@@ -16,7 +15,7 @@ const UPCOMING_DATE_COUNT = 3;
 
 export function RepeatSummary({ task }: { task: Task }): ReactElement {
   const styles = useStyles();
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
 
   if (!task.repeatRule) {
     return (

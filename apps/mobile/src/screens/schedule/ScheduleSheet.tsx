@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -10,7 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { formatDueAt, formatShortDate } from "@/lib/dates/format";
 import type { Task } from "@/lib/tasks/model";
 import { type Schedule, scheduleTask } from "@/lib/tasks/scheduling";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { goBack } from "@/screens/shell/navigation";
 import { useTask } from "@/screens/shell/use-task";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
@@ -55,7 +54,7 @@ function TaskScheduleSheet({
   isInitiallyExpanded: boolean;
 }): ReactElement {
   const commands = useTaskCommands();
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const [step, setStep] = useState<"presets" | "form" | "repeat">(
     isInitiallyExpanded ? "form" : "presets",
   );

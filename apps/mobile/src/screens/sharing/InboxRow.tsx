@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
-import { useStore } from "zustand";
 
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
@@ -11,7 +10,7 @@ import { Text } from "@/components/Text";
 import { getFirstName, getSenderName } from "@/lib/sharing/people/names";
 import { formatShareDate } from "@/lib/sharing/share-text";
 import type { Share } from "@/lib/sharing/types";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { createThemedStyles, radii, sizes, spacing, transitions, useIsLargeText } from "@/theme";
 
 import { useInboxCommands } from "./use-inbox-commands";
@@ -20,7 +19,7 @@ export function InboxRow({ share }: { share: Share }): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const commands = useInboxCommands();
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const senderName = getSenderName(share);
   const details = [getFirstName(senderName), formatShareDate(share, today)].filter(Boolean);
 

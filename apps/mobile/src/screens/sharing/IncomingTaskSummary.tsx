@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
@@ -9,14 +8,14 @@ import { Text } from "@/components/Text";
 import { getFirstName, getSenderName } from "@/lib/sharing/people/names";
 import { formatShareDate } from "@/lib/sharing/share-text";
 import type { Share } from "@/lib/sharing/types";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { createThemedStyles, radii, spacing } from "@/theme";
 
 type IncomingTaskSummaryProps = { share: Share; onBlock: () => void };
 
 export function IncomingTaskSummary({ share, onBlock }: IncomingTaskSummaryProps): ReactElement {
   const styles = useStyles();
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const senderName = getSenderName(share);
 
   return (

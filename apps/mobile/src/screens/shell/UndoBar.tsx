@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { Snackbar } from "@/components/Snackbar";
 import { subscribeToBackground } from "@/lib/app-state";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 
 import { describeUndoOffer } from "./describe-undo-offer";
 import { SnackbarArea } from "./SnackbarArea";
@@ -14,9 +15,9 @@ import { useIsSheetOpen } from "./use-is-sheet-open";
 const UNDO_TIMEOUT_MS = 5000;
 
 export function UndoBar(): ReactElement {
-  const { undo, clock } = useRuntime();
+  const { undo } = useRuntime();
   const offer = useStore(undo.store, (state) => state.offer);
-  const today = useStore(clock, (state) => state.today);
+  const today = useToday();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isSheetOpen = useIsSheetOpen();
   const message = offer && describeUndoOffer(offer, today);

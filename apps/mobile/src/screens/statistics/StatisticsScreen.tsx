@@ -9,6 +9,7 @@ import { TabScreen } from "@/components/TabScreen";
 import { getStreaks, hasCompletions } from "@/lib/statistics/metrics";
 import { selectTip } from "@/lib/tips/tips";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { TipCard } from "@/screens/tips/TipCard";
 
 import { CompletionsCard } from "./CompletionsCard";
@@ -18,8 +19,8 @@ import { StreakCard } from "./StreakCard";
 const TITLE = "Statistics";
 
 export function StatisticsScreen(): ReactElement {
-  const { clock, statistics, tips } = useRuntime();
-  const today = useStore(clock, (state) => state.today);
+  const { statistics, tips } = useRuntime();
+  const today = useToday();
   const { dailyStats, hasRebuildFailed, isLoaded } = useStore(statistics.store);
   const tip = useStore(tips.store, selectTip);
   useFocusEffect(tips.rotateTip);

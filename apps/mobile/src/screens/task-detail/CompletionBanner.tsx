@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Banner } from "@/components/Banner";
 import { formatDueAtInSentence } from "@/lib/dates/format";
 import { type Instant, toLocalDateTime } from "@/lib/dates/local-date";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 
 export function CompletionBanner({ completedAt }: { completedAt: Instant }): ReactElement {
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const completionTime = formatDueAtInSentence(toLocalDateTime(new Date(completedAt)), true, today);
   return <Banner icon="checkmark-circle" message={`Completed ${completionTime}`} tone="primary" />;
 }

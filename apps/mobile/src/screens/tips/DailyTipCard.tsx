@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { listMovableTaskIds } from "@/lib/tips/tip-rules";
 import { selectTip } from "@/lib/tips/tips";
 import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { useTaskCommands } from "@/screens/shell/use-task-commands";
 import { sizes, spacing } from "@/theme";
 
@@ -34,9 +35,9 @@ export function DailyTipCard({ isListIdle }: DailyTipCardProps): ReactElement | 
 }
 
 function MoveOverdueButton(): ReactElement | null {
-  const { clock, tasks } = useRuntime();
+  const { tasks } = useRuntime();
   const { moveTasksToDay } = useTaskCommands();
-  const today = useStore(clock, (state) => state.today);
+  const today = useToday();
   const hasMovableTasks = useStore(
     tasks.store,
     (state) => listMovableTaskIds(state.orderedTasks, today).length > 0,

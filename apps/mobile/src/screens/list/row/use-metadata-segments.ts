@@ -1,11 +1,9 @@
-import { useStore } from "zustand";
-
 import type { IconName } from "@/components/Icon";
 import { formatDueAt } from "@/lib/dates/format";
 import { truncateText } from "@/lib/tasks/limits";
 import type { Task } from "@/lib/tasks/model";
 import { countOpenSubtasks, isOpen } from "@/lib/tasks/queries";
-import { useRuntime } from "@/runtime/runtime-context";
+import { useToday } from "@/runtime/use-today";
 import { getRepeatLabel } from "@/screens/schedule/describe-repeat";
 import { describeShare } from "@/screens/sharing/describe-share";
 import { useDelegate } from "@/screens/shell/use-delegate";
@@ -26,7 +24,7 @@ const MAX_NOTE_PREVIEW_LENGTH = 120;
 
 /** The parts of a row's second line, most important first, because its end can be cut off. */
 export function useMetadataSegments(task: Task): MetadataSegment[] {
-  const today = useStore(useRuntime().clock, (state) => state.today);
+  const today = useToday();
   const dueStatus = useDueStatus(task);
   const delegate = useDelegate(task);
   if (!isOpen(task)) return [];
