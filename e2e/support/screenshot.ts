@@ -8,12 +8,8 @@ import { expect, test } from "./fixtures";
 import { waitForStableDom } from "./stable-dom";
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // Legacy mode analyzes in place. The default opens a second page, which blurs a focused field.
-    .setLegacyMode()
-    // This rule is for a browser's Tab key. VoiceOver and TalkBack scroll a view of plain text.
-    .disableRules("scrollable-region-focusable")
-    .analyze();
+  // Legacy mode analyzes in place. The default opens a second page, which blurs a focused field.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

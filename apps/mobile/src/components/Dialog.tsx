@@ -18,7 +18,7 @@ type DialogProps = {
 /** A centered modal panel, shown for as long as it is mounted. */
 export function Dialog({ label, onDismiss, footer, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  const { isOverflowing, measurementProps } = useIsOverflowing();
+  const { isOverflowing, scrollViewProps } = useIsOverflowing();
   const scrollViewRef = useRef<ScrollView>(null);
 
   // Text that is cut between two lines does not look scrollable.
@@ -53,7 +53,7 @@ export function Dialog({ label, onDismiss, footer, children }: DialogProps): Rea
             contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
             keyboardShouldPersistTaps="handled"
             ref={scrollViewRef}
-            {...measurementProps}
+            {...scrollViewProps}
           >
             {children}
           </ScrollView>

@@ -52,7 +52,7 @@ export function Sheet({
     isTablet,
     onClose,
   );
-  const { isOverflowing, measurementProps } = useIsOverflowing();
+  const { isOverflowing, scrollViewProps } = useIsOverflowing();
   const { isScrolled, trackScroll } = useIsScrolled();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -120,7 +120,7 @@ export function Sheet({
                 keyboardShouldPersistTaps="handled"
                 onScroll={trackScroll}
                 scrollEventThrottle={16}
-                {...measurementProps}
+                {...scrollViewProps}
               >
                 <GestureDetector gesture={createDragGesture().enabled(!isOverflowing)}>
                   <View
