@@ -24,8 +24,8 @@ class DisplayNameField(serializers.CharField):
             help_text="Null until the user sets a name, and after account deletion.",
         )
 
-    def get_attribute(self, instance: Any) -> str | None:
-        return super().get_attribute(instance) or None
+    def to_representation(self, value: str) -> Any:
+        return value or None
 
 
 class UserSerializer(serializers.Serializer[User]):

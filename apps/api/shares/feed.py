@@ -15,23 +15,23 @@ from accounts.models import User
 from notifications.live_updates import publish_shares_changed
 from shares.models import FeedEntry, Share
 
-# One row for each feed entry, with a key for every attribute that ShareSerializer reads. Building
-# the queryset once saves each request from resolving its columns and joins.
+# One named tuple for each feed entry, with the fields and properties of Share that ShareSerializer
+# reads. Building the queryset once saves each request from resolving its columns and joins.
 FEED_ROWS = (
-    Share.objects.alias(feed_user_id=F("feed_entries__user_id"))
-    .values(
-        *(field.attname for field in Share._meta.fields),
+    Share.objects.alias(feed_user_id=F("feed_entries__user_id"))  # type: ignore[no-redef]
+    .annotate(
         sequence=F("feed_entries__sequence"),
         sender_name=F("sender__display_name"),
         recipient_name=F("recipient__display_name"),
     )
     .order_by("sequence")
+    .values_list(named=True)
 )
 
 
 @dataclass(frozen=True)
 class FeedPage:
-    shares: Sequence[Mapping[str, object]]
+    shares: Sequence[object]
     cursor: int
     has_more: bool
 
@@ -62,6 +62,6 @@ def read_feed_page(*, user: User, since: int = 0) -> FeedPage:
     page_rows = rows[: settings.SHARE_PAGE_SIZE]
     return FeedPage(
         shares=page_rows,
-        cursor=page_rows[-1]["sequence"] if page_rows else user.feed_sequence,
+        cursor=page_rows[-1].sequence if page_rows else user.feed_sequence,
         has_more=len(rows) > len(page_rows),
     )

@@ -31,6 +31,14 @@ class ShareSerializer(serializers.Serializer[Share]):
     createdAt = InstantField(source="created_at")
     updatedAt = InstantField(source="updated_at")
 
+    def to_representation(self, instance: object) -> dict[str, Any]:
+        # Every source is one attribute, so DRF's slower lookup of paths and callables is skipped.
+        data = {}
+        for name, field in self.fields.items():
+            value = getattr(instance, str(field.source))
+            data[name] = None if value is None else field.to_representation(value)
+        return data
+
 
 class SharePageQuerySerializer(serializers.Serializer[Any]):
     since = serializers.RegexField(
