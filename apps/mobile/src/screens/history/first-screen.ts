@@ -1,7 +1,7 @@
 import type { HistoryEntry } from "@/lib/history/entries";
 import { sizes } from "@/theme";
 
-export const DAY_HEADING_HEIGHT_PT = 40;
+const DAY_HEADING_HEIGHT_PT = 40;
 
 /** Returns the leading entries that fill `heightPt` when each row and heading has its least height. */
 export function sliceFirstScreen(
