@@ -33,7 +33,7 @@ export function SignInScreen(): ReactElement {
     return (
       <SignInStep
         icon="person-outline"
-        message="People see it on the tasks you send."
+        message="It appears on shared tasks. Anyone with your e-mail or number can see it."
         title="What’s your name?"
       >
         <NameForm onSaved={finishSignIn} submitLabel="Done" />
