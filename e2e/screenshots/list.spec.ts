@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { expect, type OpenAppOptions, test } from "../support/fixtures";
 import { type ListPage, openList } from "../support/list-page";
 import { captureState } from "../support/screenshot";
+import { waitForStableDom } from "../support/stable-dom";
 
 async function openListWithoutTip(
   page: Page,
@@ -10,6 +11,8 @@ async function openListWithoutTip(
 ): Promise<ListPage> {
   const list = await openList(page, options);
   await page.getByRole("button", { name: "Dismiss tip" }).tap();
+  // Playwright would scroll the list to reach a row that is still moving.
+  await waitForStableDom(page);
   return list;
 }
 
