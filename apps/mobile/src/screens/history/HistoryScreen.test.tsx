@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { TaskSeed } from "../../../test/factories";
+import { swipeRow } from "../../../test/gestures";
 import { renderWithRuntime } from "../../../test/render-app";
 import { createTestRuntime } from "../../../test/test-runtime";
 import { HistoryScreen } from "./HistoryScreen";
@@ -45,6 +46,18 @@ test("a query without a match says so", async () => {
   await renderWithRuntime(<HistoryScreen />, { tasks: TASKS });
   fireEvent.changeText(await screen.findByLabelText("Search history"), "zeppelin");
   expect(screen.getByText("No matching tasks")).toBeOnTheScreen();
+});
+
+test("a swipe on a search result deletes that task, not the row's previous one", async () => {
+  const olderTask: TaskSeed = {
+    title: "Run",
+    state: "archived",
+    completedAt: "2027-01-01T12:00:00.000Z",
+  };
+  const { runtime } = await renderWithRuntime(<HistoryScreen />, { tasks: [...TASKS, olderTask] });
+  fireEvent.changeText(await screen.findByLabelText("Search history"), "run");
+  await swipeRow(screen.getByText("Run"), -0.5);
+  expect([...runtime.tasks.store.getState().archivedTasks.keys()]).toEqual(["a"]);
 });
 
 async function renderUnreadableHistory() {
